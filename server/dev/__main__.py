@@ -1,0 +1,104 @@
+"""Development entry point: the operator CLI and the local processes, with stand-ins passed in."""
+
+import asyncio
+import json
+from functools import partial
+from types import FrameType
+from typing import Annotated
+
+import typer
+import uvicorn
+from alembic import command
+
+from dev.catalogue import import_extended_photos, import_repository_catalogue
+from dev.database import (
+    create_temporary_database,
+    drop_database,
+    get_alembic_config,
+    prepare_database,
+)
+from dev.demo_content import import_demo_content
+from dev.payment_gateway import FakePaymentGateway
+from dev.settings import SERVER_DIRECTORY, DevOptions, create_dev_settings
+from dev.smtp_server import run_smtp_server
+from inkloom.app import create_app
+from inkloom.cli.main import app
+from inkloom.cli.runner import run_command
+from inkloom.database import DatabaseUnreachableError
+from inkloom.worker import create_worker
+
+SHUTDOWN_TIMEOUT_SECONDS = 2
+
+options = DevOptions()
+settings = create_dev_settings(options)
+payment_gateway = FakePaymentGateway(options.data_directory)
+
+
+class GracefulServer(uvicorn.Server):
+    """Ctrl-C arrives from the terminal and from `concurrently`; the second must not force exit."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
+
+
+@app.command("prepare")
+def prepare_content(
+    context: typer.Context,
+    reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
+) -> None:
+    """Create and migrate the database, then import the catalogue and the demo content."""
+    if reset:
+        asyncio.run(drop_database(settings.database_url))
+    prepare_database(settings.database_url)
+    run_command(context, import_repository_catalogue)
+    run_command(context, import_demo_content)
+
+
+@app.command("prepare-photos")
+def prepare_photos(context: typer.Context) -> None:
+    """Import the extended photo pack, if there is one."""
+    run_command(context, partial(import_extended_photos, options=options))
+
+
+@app.command("api")
+def run_api() -> None:
+    """Run the API with local SMTP and OpenID servers."""
+    with run_smtp_server(options.smtp_port, options.data_directory / "mail.jsonl"):
+        config = uvicorn.Config(
+            create_app(settings, payment_gateway),
+            host=options.dev_host,
+            port=options.api_port,
+            log_level="warning",
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        )
+        GracefulServer(config).run()
+
+
+@app.command("worker")
+def run_worker() -> None:
+    """Run the Celery worker with beat."""
+    schedule_path = options.data_directory / "beat-schedule"
+    create_worker(settings, payment_gateway).worker_main(
+        ["--quiet", "worker", "--pool=solo", "--beat", f"--schedule={schedule_path}"]
+    )
+
+
+@app.command("check-migrations")
+def check_migrations() -> None:
+    """Run `alembic check` on a temporary database."""
+    with create_temporary_database(settings.database_url) as database_url:
+        command.check(get_alembic_config(database_url))
+
+
+@app.command("export-openapi")
+def export_openapi() -> None:
+    """Write openapi.json."""
+    document = json.dumps(create_app(settings, None).openapi(), indent=2)
+    (SERVER_DIRECTORY / "openapi.json").write_text(document + "\n")
+
+
+if __name__ == "__main__":
+    try:
+        app(obj=settings)
+    except DatabaseUnreachableError as error:
+        raise SystemExit(str(error)) from None

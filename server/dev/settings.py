@@ -1,0 +1,55 @@
+from pathlib import Path
+from typing import Any
+
+from pydantic_settings import BaseSettings, DotEnvSettingsSource, EnvSettingsSource
+
+from inkloom.settings import Settings
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
+REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
+CATALOGUE_DIRECTORY = REPOSITORY_DIRECTORY / "catalogue"
+FILESYSTEM_BROKER_URL = "filesystem://"
+
+
+class DevOptions(BaseSettings):
+    """Environment variables that only the development entry point reads."""
+
+    dev_host: str = "127.0.0.1"
+    api_port: int = 8000
+    preview_port: int = 5173
+    smtp_port: int = 8025
+    openid_port: int = 9400
+    data_directory: Path = SERVER_DIRECTORY / ".data"
+    stock_photo_directory: Path | None = None
+
+
+def get_filesystem_broker_options(data_directory: Path) -> dict[str, Any]:
+    queue_directory = data_directory / "queue"
+    queue_directory.mkdir(parents=True, exist_ok=True)
+    return {
+        "data_folder_in": str(queue_directory),
+        "data_folder_out": str(queue_directory),
+        "control_folder": str(data_directory / "queue-control"),
+        "polling_interval": 0.2,
+    }
+
+
+def create_dev_settings(options: DevOptions) -> Settings:
+    """Return settings for one machine. The environment and `.env` override each of them."""
+    defaults: dict[str, Any] = {
+        "database_url": "postgresql://localhost:5432/inkloom_dev",
+        "secret_key": "inkloom-development-key-0123456789",
+        "public_url": f"http://{options.dev_host}:{options.api_port}",
+        "cors_origins": [
+            f"http://{host}:{options.preview_port}" for host in ("localhost", options.dev_host)
+        ],
+        "broker_url": FILESYSTEM_BROKER_URL,
+        "media_storage_url": (options.data_directory / "media").resolve().as_uri(),
+        "smtp_host": "127.0.0.1",
+        "smtp_port": options.smtp_port,
+        "mail_sender": "Inkloom <hello@inkloom.example>",
+    }
+    values = defaults | DotEnvSettingsSource(Settings)() | EnvSettingsSource(Settings)()
+    if values["broker_url"] == FILESYSTEM_BROKER_URL:
+        values["broker_transport_options"] = get_filesystem_broker_options(options.data_directory)
+    return Settings(**values)

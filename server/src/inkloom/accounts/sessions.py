@@ -1,0 +1,46 @@
+"""Session tokens. A token is a JWT that names a `UserSession` row; deleting the row revokes it."""
+
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from inkloom.accounts.models import IS_USER_ACTIVE, User, UserSession
+from inkloom.accounts.schemas import Account, SessionGrant
+from inkloom.errors import UnauthorizedError
+from inkloom.settings import Settings
+
+JWT_ALGORITHM = "HS256"
+
+
+def create_session_error() -> UnauthorizedError:
+    return UnauthorizedError("session_expired", "Your session has ended. Sign in again.")
+
+
+async def create_session(session: AsyncSession, settings: Settings, user: User) -> SessionGrant:
+    session_id = uuid4()
+    expires_at = datetime.now(UTC) + settings.session_lifetime
+    session.add(UserSession(id=session_id, user_id=user.id, expires_at=expires_at))
+    claims = {"sub": str(user.id), "jti": str(session_id), "exp": expires_at}
+    token = jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return SessionGrant(token=token, user=Account.model_validate(user))
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise create_session_error() from error
+    return UUID(claims["jti"])
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    session_id = decode_session_id(settings, token)
+    user = await session.scalar(
+        select(User).join(UserSession).where(UserSession.id == session_id, IS_USER_ACTIVE)
+    )
+    if user is None:
+        raise create_session_error()
+    return user

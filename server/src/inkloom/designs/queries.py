@@ -1,0 +1,73 @@
+"""Who may see which design."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, false, literal_column, select, true, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, undefer
+
+from inkloom.accounts.models import IS_USER_ACTIVE, User
+from inkloom.designs.models import Design
+from inkloom.errors import ForbiddenError, NotFoundError
+from inkloom.moderation.models import Block
+from inkloom.pagination import TimeCursor
+from inkloom.social.models import Like
+
+# A bound parameter would keep a generic query plan from using the partial indexes.
+IS_DESIGN_PUBLIC = (Design.visibility == literal_column("'public'")) & ~Design.deleted
+
+
+def is_user_visible(viewer_id: UUID | None) -> ColumnElement[bool]:
+    """Match active `User` rows that have no block with the viewer in either direction."""
+    if viewer_id is None:
+        return IS_USER_ACTIVE
+    return (
+        IS_USER_ACTIVE
+        & ~exists().where(Block.blocker_id == viewer_id, Block.blocked_id == User.id)
+        & ~exists().where(Block.blocked_id == viewer_id, Block.blocker_id == User.id)
+    )
+
+
+def select_visible_designs(viewer_id: UUID | None) -> Select[Design, bool]:
+    """Select each design that the viewer may see, with its owner and whether they like it."""
+    is_liked = exists().where(Like.user_id == viewer_id, Like.design_id == Design.id)
+    is_own = (Design.owner_id == viewer_id) & ~Design.deleted if viewer_id else false()
+    return (
+        select(Design, is_liked if viewer_id else false())
+        .join(Design.owner)
+        .options(contains_eager(Design.owner))
+        .where(IS_DESIGN_PUBLIC | is_own, is_user_visible(viewer_id))
+    )
+
+
+def is_after_cursor(cursor: TimeCursor | None) -> ColumnElement[bool]:
+    if cursor is None:
+        return true()
+    return tuple_(Design.published_at, Design.id) < (cursor.time, cursor.id)
+
+
+async def get_visible_design(
+    session: AsyncSession, viewer_id: UUID | None, design_id: UUID, *, lock: bool = False
+) -> Design:
+    """Load a design with its owner and sides. `lock` defers edits until the transaction ends."""
+    query = (
+        select_visible_designs(viewer_id)
+        .where(Design.id == design_id)
+        .options(undefer(Design.sides))
+        .execution_options(populate_existing=True)
+    )
+    design: Design | None = await session.scalar(
+        query.with_for_update(of=Design, key_share=True) if lock else query
+    )
+    if design is None:
+        raise NotFoundError("design_not_found", "This design is no longer available.")
+    return design
+
+
+async def get_own_design(
+    session: AsyncSession, user_id: UUID, design_id: UUID, *, lock: bool = False
+) -> Design:
+    design = await get_visible_design(session, user_id, design_id, lock=lock)
+    if design.owner_id != user_id:
+        raise ForbiddenError("not_design_owner", "Only its designer can change this design.")
+    return design

@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from inkloom.designs.models import Design
+from inkloom.designs.queries import get_visible_design, select_visible_designs
+from inkloom.designs.schemas import DesignDetail, DesignSummary
+from inkloom.designs.stored_side import (
+    STORED_SIDES,
+    list_photo_credits,
+    list_printed_sides,
+    serialize_side,
+)
+from inkloom.media.signing import sign_url
+from inkloom.settings import Settings
+from inkloom.social.models import Like
+
+
+def get_preview_url(settings: Settings, design: Design, name: str) -> str:
+    path = f"/designs/{design.id}/previews/{design.preview_version}/{name}.webp"
+    return path if design.visibility == "public" else sign_url(settings, path)
+
+
+def serialize_summary(settings: Settings, design: Design, liked: bool) -> DesignSummary:
+    return DesignSummary(
+        id=design.id,
+        owner_id=design.owner_id,
+        owner=design.owner,
+        title=design.title,
+        style_id=design.style_id,
+        color_id=design.color_id,
+        visibility=design.visibility,
+        allow_remix=design.allow_remix,
+        remix_of_id=design.remix_of_id,
+        preview_front_url=get_preview_url(settings, design, "front"),
+        preview_back_url=get_preview_url(settings, design, "back"),
+        cover_side=design.cover_side,
+        thumb_url=get_preview_url(settings, design, f"{design.cover_side}-thumb"),
+        like_count=design.like_count,
+        liked=liked,
+        deleted=design.deleted,
+        created_at=design.created_at,
+        updated_at=design.updated_at,
+    )
+
+
+async def load_detail(
+    session: AsyncSession, settings: Settings, viewer_id: UUID | None, design_id: UUID
+) -> DesignDetail:
+    design = await get_visible_design(session, viewer_id, design_id)
+    liked = viewer_id is not None and await session.get(Like, (viewer_id, design.id)) is not None
+    source_query = select_visible_designs(viewer_id).where(Design.id == design.remix_of_id)
+    source = (await session.execute(source_query)).first() if design.remix_of_id else None
+    sides = STORED_SIDES.validate_python(design.sides)
+    is_owner = design.owner_id == viewer_id
+    return DesignDetail(
+        **dict(serialize_summary(settings, design, liked)),
+        front=serialize_side(settings, sides["front"]) if is_owner else None,
+        back=serialize_side(settings, sides["back"]) if is_owner else None,
+        printed_sides=list_printed_sides(sides),
+        photo_credits=list_photo_credits(sides),
+        remix_source=serialize_summary(settings, *source) if source else None,
+        share_url=f"{settings.public_url}/d/{design.id}" if design.visibility == "public" else None,
+    )
