@@ -1,0 +1,5 @@
+import { execSync } from 'node:child_process';
+
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+}

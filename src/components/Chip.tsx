@@ -1,0 +1,77 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../theme/tokens';
+import type { SelectionProps } from './selection';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  selected: boolean;
+}
+
+export function Chip({ label, selected, style, ...props }: ChipProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={label}
+      {...props}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Text
+          variant="small"
+          weight="medium"
+          color={selected ? colors.screen : colors.text}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One choice from a row of chips that scrolls horizontally. */
+export function ChipRow<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  paddingHorizontal = spacing.lg,
+}: SelectionProps<Value> & { paddingHorizontal?: number }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.row, { paddingHorizontal }]}
+      >
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm },
+  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    height: sizes.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.chip,
+  },
+  selected: { backgroundColor: colors.chipSelected },
+});

@@ -1,0 +1,27 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { OverlayHost } from '../components/OverlayHost';
+import { useDeviceServices } from '../services/device/deviceServices';
+import { colors } from '../theme/tokens';
+import { RootNavigator } from './RootNavigator';
+import type { StackParamList } from './types';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.screen } };
+
+export function AppNavigation() {
+  const { apiUrl } = useDeviceServices();
+  const linking = useMemo<LinkingOptions<StackParamList>>(
+    () => ({
+      prefixes: ['inkloom://', apiUrl],
+      config: { initialRouteName: 'Tabs', screens: { DesignDetail: 'd/:designId' } },
+    }),
+    [apiUrl],
+  );
+  return (
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
+      <OverlayHost>
+        <RootNavigator />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,8 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type DesignParamList = {
+  DesignDetail: { designId: string };
+  Share: { designId: string };
+};
+
+export const designRoutes: RouteTable<DesignParamList> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type OrdersParamList = {
+  OrderDetail: { orderId: string };
+};
+
+export const ordersRoutes: RouteTable<OrdersParamList> = {};

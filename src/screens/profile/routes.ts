@@ -1,0 +1,9 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type ProfileParamList = {
+  UserProfile: { userId: string };
+  FollowList: { userId: string; kind: 'followers' | 'following' };
+  BlockedUsers: undefined;
+};
+
+export const profileRoutes: RouteTable<ProfileParamList> = {};

@@ -1,0 +1,519 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: queryArg => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpRequest }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/users/me` }),
+    }),
+    getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
+      query: () => ({ url: `/catalogue` }),
+    }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: queryArg => ({ url: `/media`, method: 'POST', body: queryArg.bodyUploadMedia }),
+    }),
+    listDesigns: build.query<ListDesignsApiResponse, ListDesignsApiArg>({
+      query: queryArg => ({
+        url: `/designs`,
+        params: {
+          ownerId: queryArg.ownerId,
+          remixOfId: queryArg.remixOfId,
+          visibility: queryArg.visibility,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createDesign: build.mutation<CreateDesignApiResponse, CreateDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs`,
+        method: 'POST',
+        body: queryArg.designInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getDesign: build.query<GetDesignApiResponse, GetDesignApiArg>({
+      query: queryArg => ({ url: `/designs/${encodeURIComponent(String(queryArg.designId))}` }),
+    }),
+    updateDesign: build.mutation<UpdateDesignApiResponse, UpdateDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}`,
+        method: 'PUT',
+        body: queryArg.designInput,
+      }),
+    }),
+    updateDesignVisibility: build.mutation<
+      UpdateDesignVisibilityApiResponse,
+      UpdateDesignVisibilityApiArg
+    >({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}`,
+        method: 'PATCH',
+        body: queryArg.visibilityInput,
+      }),
+    }),
+    deleteDesign: build.mutation<DeleteDesignApiResponse, DeleteDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    remixDesign: build.mutation<RemixDesignApiResponse, RemixDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}/remix`,
+        method: 'POST',
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type SignUpApiResponse = /** status 201 Successful Response */ SessionGrant;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type GetAccountApiResponse = /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type GetCatalogueApiResponse = /** status 200 Successful Response */ Catalogue;
+export type GetCatalogueApiArg = void;
+export type UploadMediaApiResponse = /** status 201 Successful Response */ Media;
+export type UploadMediaApiArg = {
+  bodyUploadMedia: BodyUploadMedia;
+};
+export type ListDesignsApiResponse = /** status 200 Successful Response */ DesignPage;
+export type ListDesignsApiArg = {
+  ownerId?: string | null;
+  remixOfId?: string | null;
+  visibility?: ('private' | 'public') | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateDesignApiResponse = /** status 201 Successful Response */ DesignDetail;
+export type CreateDesignApiArg = {
+  'Idempotency-Key'?: string | null;
+  designInput: DesignInput;
+};
+export type GetDesignApiResponse = /** status 200 Successful Response */ DesignDetail;
+export type GetDesignApiArg = {
+  designId: string;
+};
+export type UpdateDesignApiResponse = /** status 200 Successful Response */ DesignDetail;
+export type UpdateDesignApiArg = {
+  designId: string;
+  designInput: DesignInput;
+};
+export type UpdateDesignVisibilityApiResponse = /** status 200 Successful Response */ DesignDetail;
+export type UpdateDesignVisibilityApiArg = {
+  designId: string;
+  visibilityInput: VisibilityInput;
+};
+export type DeleteDesignApiResponse = unknown;
+export type DeleteDesignApiArg = {
+  designId: string;
+};
+export type RemixDesignApiResponse = /** status 201 Successful Response */ DesignDetail;
+export type RemixDesignApiArg = {
+  designId: string;
+};
+export type Health = {
+  status: 'ok';
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fieldErrors?: {
+    [key: string]: string;
+  } | null;
+};
+export type Account = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  bio: string;
+  followerCount: number;
+  followingCount: number;
+  createdAt: string;
+  email: string | null;
+};
+export type SessionGrant = {
+  token: string;
+  user: Account;
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+  displayName: string;
+};
+export type Brand = {
+  id: string;
+  name: string;
+  description: string;
+  active: boolean;
+};
+export type SizeMeasurement = {
+  size: string;
+  /** Width across the chest, laid flat. */
+  chestCm: number;
+  lengthCm: number;
+};
+export type Rectangle = {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+};
+export type PrintArea = {
+  front: Rectangle;
+  back: Rectangle;
+};
+export type Style = {
+  id: string;
+  brandId: string;
+  name: string;
+  description: string;
+  gender: 'men' | 'women' | 'kids';
+  sizes: string[];
+  sizeChart: SizeMeasurement[];
+  /** Minor units. */
+  basePrice: number;
+  currency: string;
+  printArea: PrintArea;
+  pixelsPerCm: number;
+  active: boolean;
+};
+export type StyleColor = {
+  id: string;
+  styleId: string;
+  name: string;
+  hex: string;
+  trimHex: string | null;
+  heather: boolean;
+  frontMockupUrl: string;
+  backMockupUrl: string;
+  frontThumbUrl: string;
+  backThumbUrl: string;
+};
+export type StockPhoto = {
+  title: string;
+  author: string;
+  license: string;
+  source: string;
+  id: string;
+  /** The editor-size copy. */
+  url: string;
+  thumbUrl: string;
+  /** Width of the original, which the print file uses. */
+  width: number;
+  height: number;
+  category: string;
+  tags: string[];
+};
+export type Font = {
+  id: string;
+  family: string;
+  category: string;
+  license: string;
+  fileUrl: string;
+};
+export type FallbackFont = {
+  id: string;
+  family: string;
+  /** Unicode script names, or 'Emoji'. */
+  scripts: string[];
+  license: string;
+  fileUrl: string;
+};
+export type Effect = {
+  id: string;
+  name: string;
+  category: string;
+  kind: 'colorMatrix' | 'shader';
+  shaderId: string | null;
+  params: number[];
+  thumbUrl: string;
+};
+export type Filter = {
+  id: string;
+  name: string;
+  matrix: number[];
+};
+export type Shader = {
+  id: string;
+  source: string;
+  /** Long side of the image copy that it samples. */
+  sampleSize: number | null;
+};
+export type Crop = {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+};
+export type Cutout = {
+  colorHex: string;
+  tolerance: number;
+};
+export type ImageLayer = {
+  id: string;
+  /** Centre, from the left edge of the print area. */
+  x: number;
+  /** Centre, from the top edge of the print area. */
+  y: number;
+  rotation: number;
+  /** Higher values are drawn in front. */
+  z: number;
+  type: 'image';
+  /** At 1 the cropped long side is 200. */
+  scale: number;
+  /** The id of an upload or of a stock photo. */
+  imageId: string;
+  sourceKind: 'camera' | 'album' | 'stock';
+  effectId: string | null;
+  crop: Crop;
+  flipX: boolean;
+  flipY: boolean;
+  shape: 'none' | 'rounded' | 'circle' | 'oval' | 'arch' | 'heart' | 'star';
+  cutout: Cutout | null;
+  /** The editor-size copy. */
+  imageUrl: string;
+  /** Width of the original, in its own pixels. */
+  imageWidth: number;
+  imageHeight: number;
+};
+export type Glyph = {
+  fontId: string;
+  glyphId: number;
+  x: number;
+  y: number;
+  rotation: number;
+  /** Set for the parts of a colour emoji. */
+  colorHex?: string | null;
+};
+export type TextLayer = {
+  id: string;
+  /** Centre, from the left edge of the print area. */
+  x: number;
+  /** Centre, from the top edge of the print area. */
+  y: number;
+  rotation: number;
+  /** Higher values are drawn in front. */
+  z: number;
+  type: 'text';
+  /** Text is resized through fontSize. */
+  scale: number;
+  text: string;
+  fontId: string;
+  colorHex: string;
+  /** The em size. */
+  fontSize: number;
+  align: 'left' | 'center' | 'right';
+  /** Baseline distance in em. */
+  lineSpacing: number;
+  /** Extra advance in em. */
+  letterSpacing: number;
+  /** Arc of the longest line; positive arches upward. */
+  curve: number;
+  /** Extent beyond the fill, in em. */
+  outlineWidth: number;
+  outlineColorHex: string;
+  glyphs: Glyph[];
+  /** Width of the unrotated glyphs with their outline. */
+  inkWidth: number;
+  inkHeight: number;
+};
+export type Side = {
+  filterId: string | null;
+  layers: (
+    | ({
+        type: 'image';
+      } & ImageLayer)
+    | ({
+        type: 'text';
+      } & TextLayer)
+  )[];
+};
+export type Template = {
+  id: string;
+  title: string;
+  category: string;
+  styleId: string;
+  colorId: string;
+  front: Side;
+  back: Side;
+  thumbUrl: string;
+};
+export type Catalogue = {
+  brands: Brand[];
+  styles: Style[];
+  styleColors: StyleColor[];
+  stockPhotos: StockPhoto[];
+  fonts: Font[];
+  fallbackFonts: FallbackFont[];
+  effects: Effect[];
+  filters: Filter[];
+  shaders: Shader[];
+  templates: Template[];
+};
+export type Media = {
+  id: string;
+  url: string;
+  width: number;
+  height: number;
+};
+export type BodyUploadMedia = {
+  file: Blob;
+};
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type DesignSummary = {
+  id: string;
+  ownerId: string;
+  owner: UserSummary;
+  title: string;
+  styleId: string;
+  colorId: string;
+  visibility: 'private' | 'public';
+  allowRemix: boolean;
+  remixOfId: string | null;
+  previewFrontUrl: string;
+  previewBackUrl: string;
+  /** The front, unless only the back is printed. */
+  coverSide: 'front' | 'back';
+  /** A small preview of the cover side. */
+  thumbUrl: string;
+  likeCount: number;
+  liked: boolean;
+  deleted: boolean;
+  createdAt: string;
+  /** The last change to the sides or the product. */
+  updatedAt: string;
+};
+export type DesignPage = {
+  items: DesignSummary[];
+  nextCursor: string | null;
+};
+export type PhotoCredit = {
+  title: string;
+  author: string;
+  license: string;
+  source: string;
+};
+export type DesignDetail = {
+  id: string;
+  ownerId: string;
+  owner: UserSummary;
+  title: string;
+  styleId: string;
+  colorId: string;
+  visibility: 'private' | 'public';
+  allowRemix: boolean;
+  remixOfId: string | null;
+  previewFrontUrl: string;
+  previewBackUrl: string;
+  /** The front, unless only the back is printed. */
+  coverSide: 'front' | 'back';
+  /** A small preview of the cover side. */
+  thumbUrl: string;
+  likeCount: number;
+  liked: boolean;
+  deleted: boolean;
+  createdAt: string;
+  /** The last change to the sides or the product. */
+  updatedAt: string;
+  /** Returned to the owner only. */
+  front: Side | null;
+  /** Returned to the owner only. */
+  back: Side | null;
+  printedSides: ('front' | 'back')[];
+  /** Credits that a licence requires. */
+  photoCredits: PhotoCredit[];
+  /** Null if the caller may not see it. */
+  remixSource: DesignSummary | null;
+  shareUrl: string | null;
+};
+export type ImageLayerInput = {
+  id: string;
+  /** Centre, from the left edge of the print area. */
+  x: number;
+  /** Centre, from the top edge of the print area. */
+  y: number;
+  rotation: number;
+  /** Higher values are drawn in front. */
+  z: number;
+  type: 'image';
+  /** At 1 the cropped long side is 200. */
+  scale: number;
+  /** The id of an upload or of a stock photo. */
+  imageId: string;
+  sourceKind: 'camera' | 'album' | 'stock';
+  effectId?: string | null;
+  crop?: Crop;
+  flipX?: boolean;
+  flipY?: boolean;
+  shape?: 'none' | 'rounded' | 'circle' | 'oval' | 'arch' | 'heart' | 'star';
+  cutout?: Cutout | null;
+};
+export type TextLayerInput = {
+  id: string;
+  /** Centre, from the left edge of the print area. */
+  x: number;
+  /** Centre, from the top edge of the print area. */
+  y: number;
+  rotation: number;
+  /** Higher values are drawn in front. */
+  z: number;
+  type: 'text';
+  /** Text is resized through fontSize. */
+  scale?: number;
+  text: string;
+  fontId: string;
+  colorHex: string;
+  /** The em size. */
+  fontSize: number;
+  align?: 'left' | 'center' | 'right';
+  /** Baseline distance in em. */
+  lineSpacing?: number;
+  /** Extra advance in em. */
+  letterSpacing?: number;
+  /** Arc of the longest line; positive arches upward. */
+  curve?: number;
+  /** Extent beyond the fill, in em. */
+  outlineWidth?: number;
+  outlineColorHex?: string;
+  glyphs: Glyph[];
+};
+export type SideInput = {
+  filterId?: string | null;
+  layers: (
+    | ({
+        type: 'image';
+      } & ImageLayerInput)
+    | ({
+        type: 'text';
+      } & TextLayerInput)
+  )[];
+};
+export type DesignInput = {
+  title: string;
+  styleId: string;
+  colorId: string;
+  visibility?: 'private' | 'public';
+  allowRemix?: boolean;
+  front: SideInput;
+  back: SideInput;
+};
+export type VisibilityInput = {
+  visibility: 'private' | 'public';
+  allowRemix?: boolean;
+};

@@ -1,0 +1,79 @@
+import type { SkSurface } from '@shopify/react-native-skia';
+import { createContext, use, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+/**
+ * A path relative to one of the app's two directories, whose absolute locations change between
+ * installations. The system may empty `cache` at any time.
+ */
+export type FilePath = `${'cache' | 'documents'}/${string}`;
+
+export interface FileEntry {
+  path: FilePath;
+  byteCount: number;
+  modifiedAt: number;
+}
+
+/** Writes create missing directories and are atomic. */
+export interface FileService {
+  /** Returns a URI that `<Image>` can show, or null if the file does not exist. */
+  getFileUri(path: FilePath): Promise<string | null>;
+  readFile(path: FilePath): Promise<Uint8Array>;
+  downloadFile(url: string, path: FilePath): Promise<void>;
+  /** Lists the files directly in `directory`; none if it does not exist. */
+  listFiles(directory: FilePath): Promise<FileEntry[]>;
+  /** Deletes a file or a directory tree, if it exists. */
+  deletePath(path: FilePath): Promise<void>;
+}
+
+export interface KeychainService {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface SharingService {
+  /** Returns the URI of a PNG of the view, with `size` in pixels. */
+  captureView(
+    view: RefObject<View | null>,
+    size: { width: number; height: number },
+  ): Promise<string>;
+  /** Opens the share sheet. Resolves also when the user cancels. */
+  shareImage(imageUri: string, message?: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+}
+
+export interface SignInBrowserService {
+  /** Where the server sends the browser when the provider has answered. */
+  redirectUrl: string;
+  /** Returns the redirect URL with its query, or null if the user closed the browser. */
+  openSignInPage(url: string): Promise<string | null>;
+}
+
+export type HapticKind = 'selection' | 'success' | 'warning';
+
+/** Everything that needs a phone. The entry point passes the implementations to `<App>`. */
+export interface DeviceServices {
+  /** The server's origin, without a trailing slash. The API's media URLs are relative to it. */
+  apiUrl: string;
+  files: FileService;
+  keychain: KeychainService;
+  sharing: SharingService;
+  signInBrowser: SignInBrowserService;
+  createSkiaSurface(width: number, height: number): SkSurface | null;
+  openSystemSettings(): Promise<void>;
+  playHaptic(kind: HapticKind): void;
+  recordError(error: Error): void;
+  /** Reports the current status and each change. Returns the function that unsubscribes. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (!services) {
+    throw new Error('useDeviceServices requires a DeviceServicesContext provider');
+  }
+  return services;
+}

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { Skia } from '@shopify/react-native-skia';
+import { Linking } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import type { DeviceServices } from '../deviceServices';
+import { apiUrl } from './apiUrl';
+import { recordError } from './crashReporter';
+import { files } from './files';
+import { keychain } from './keychain';
+import { sharing } from './sharing';
+import { signInBrowser } from './signInBrowser';
+
+const HAPTIC_TYPES = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
+
+export const nativeServices: DeviceServices = {
+  apiUrl,
+  files,
+  keychain,
+  sharing,
+  signInBrowser,
+  createSkiaSurface: (width, height) => Skia.Surface.MakeOffscreen(width, height),
+  openSystemSettings: () => Linking.openSettings(),
+  playHaptic: kind => trigger(HAPTIC_TYPES[kind]),
+  recordError,
+  subscribeToNetwork: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+};

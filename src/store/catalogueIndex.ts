@@ -1,0 +1,50 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type {
+  Brand,
+  Catalogue,
+  Effect,
+  FallbackFont,
+  Filter,
+  Font,
+  Shader,
+  StockPhoto,
+  Style,
+  StyleColor,
+} from '../services/api/generatedApi';
+import type { RootState } from './store';
+
+/** A lookup can miss: a design may be newer than the phone's copy of the catalogue. */
+export interface CatalogueIndex extends Catalogue {
+  brandsById: Map<string, Brand>;
+  stylesById: Map<string, Style>;
+  colorsById: Map<string, StyleColor>;
+  photosById: Map<string, StockPhoto>;
+  fontsById: Map<string, Font | FallbackFont>;
+  effectsById: Map<string, Effect>;
+  filtersById: Map<string, Filter>;
+  shadersById: Map<string, Shader>;
+}
+
+function indexById<Entry extends { id: string }>(entries: Entry[]): Map<string, Entry> {
+  return new Map(entries.map(entry => [entry.id, entry]));
+}
+
+export const selectCatalogueIndex = createSelector(
+  (state: RootState) => state.catalogue.content,
+  (catalogue): CatalogueIndex => {
+    if (!catalogue) {
+      throw new Error('selectCatalogueIndex was called before the catalogue was loaded');
+    }
+    return {
+      ...catalogue,
+      brandsById: indexById(catalogue.brands),
+      stylesById: indexById(catalogue.styles),
+      colorsById: indexById(catalogue.styleColors),
+      photosById: indexById(catalogue.stockPhotos),
+      fontsById: indexById([...catalogue.fonts, ...catalogue.fallbackFonts]),
+      effectsById: indexById(catalogue.effects),
+      filtersById: indexById(catalogue.filters),
+      shadersById: indexById(catalogue.shaders),
+    };
+  },
+);

@@ -1,0 +1,3 @@
+import type { StartListening } from './store';
+
+export function addCatalogueListeners(_startListening: StartListening): void {}

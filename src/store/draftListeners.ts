@@ -1,0 +1,3 @@
+import type { StartListening } from './store';
+
+export function addDraftListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from './store';
+
+export function addOrderListeners(_startListening: StartListening): void {}

@@ -1,0 +1,34 @@
+import type { DeviceServices } from '../services/device/deviceServices';
+
+/** In-memory services. Pass `overrides` for any other service that a test uses. */
+export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
+  const contents = new Map();
+  let token = null;
+  const listPaths = root => [...contents.keys()].filter(path => `${path}/`.startsWith(`${root}/`));
+  return {
+    apiUrl: 'test://api',
+    files: {
+      contents,
+      getFileUri: async path => (contents.has(path) ? `file:///${path}` : null),
+      readFile: async path => contents.get(path),
+      downloadFile: jest.fn(async (url, path) => void contents.set(path, Buffer.from(url))),
+      listFiles: async directory =>
+        listPaths(directory).map((path, index) => ({
+          path,
+          byteCount: contents.get(path).length,
+          modifiedAt: index,
+        })),
+      deletePath: async root => listPaths(root).forEach(path => contents.delete(path)),
+    },
+    keychain: {
+      getToken: async () => token,
+      setToken: async value => void (token = value),
+      clearToken: async () => void (token = null),
+    },
+    openSystemSettings: jest.fn(),
+    playHaptic: jest.fn(),
+    recordError: jest.fn(),
+    subscribeToNetwork: () => () => {},
+    ...overrides,
+  } as DeviceServices;
+}
