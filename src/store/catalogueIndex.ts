@@ -13,7 +13,10 @@ import type {
 } from '../services/api/generatedApi';
 import type { RootState } from './store';
 
-/** A lookup can miss: a design may be newer than the phone's copy of the catalogue. */
+/**
+ * The arrays hold the active entries, for pickers. The maps also hold deactivated ones, for
+ * existing designs. A lookup can miss: a design may be newer than the phone's catalogue.
+ */
 export interface CatalogueIndex extends Catalogue {
   brandsById: Map<string, Brand>;
   stylesById: Map<string, Style>;
@@ -29,6 +32,10 @@ function indexById<Entry extends { id: string }>(entries: Entry[]): Map<string, 
   return new Map(entries.map(entry => [entry.id, entry]));
 }
 
+function filterActive<Entry extends { active: boolean }>(entries: Entry[]): Entry[] {
+  return entries.filter(entry => entry.active);
+}
+
 export const selectCatalogueIndex = createSelector(
   (state: RootState) => state.catalogue.content,
   (catalogue): CatalogueIndex => {
@@ -37,6 +44,13 @@ export const selectCatalogueIndex = createSelector(
     }
     return {
       ...catalogue,
+      brands: filterActive(catalogue.brands),
+      styles: filterActive(catalogue.styles),
+      styleColors: filterActive(catalogue.styleColors),
+      fonts: filterActive(catalogue.fonts),
+      fallbackFonts: filterActive(catalogue.fallbackFonts),
+      effects: filterActive(catalogue.effects),
+      filters: filterActive(catalogue.filters),
       brandsById: indexById(catalogue.brands),
       stylesById: indexById(catalogue.styles),
       colorsById: indexById(catalogue.styleColors),

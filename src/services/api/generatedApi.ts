@@ -200,6 +200,7 @@ export type StyleColor = {
   backMockupUrl: string;
   frontThumbUrl: string;
   backThumbUrl: string;
+  active: boolean;
 };
 export type StockPhoto = {
   title: string;
@@ -222,6 +223,7 @@ export type Font = {
   category: string;
   license: string;
   fileUrl: string;
+  active: boolean;
 };
 export type FallbackFont = {
   id: string;
@@ -230,6 +232,7 @@ export type FallbackFont = {
   scripts: string[];
   license: string;
   fileUrl: string;
+  active: boolean;
 };
 export type Effect = {
   id: string;
@@ -239,11 +242,13 @@ export type Effect = {
   shaderId: string | null;
   params: number[];
   thumbUrl: string;
+  active: boolean;
 };
 export type Filter = {
   id: string;
   name: string;
   matrix: number[];
+  active: boolean;
 };
 export type Shader = {
   id: string;

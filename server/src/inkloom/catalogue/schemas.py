@@ -53,6 +53,7 @@ class StyleColor(ResponseModel):
     back_mockup_url: str
     front_thumb_url: str
     back_thumb_url: str
+    active: bool
 
 
 class PhotoCredit(ResponseModel):
@@ -78,6 +79,7 @@ class Font(ResponseModel):
     category: str
     license: str
     file_url: str
+    active: bool
 
 
 class FallbackFont(ResponseModel):
@@ -86,6 +88,7 @@ class FallbackFont(ResponseModel):
     scripts: list[str] = Field(description="Unicode script names, or 'Emoji'.")
     license: str
     file_url: str
+    active: bool
 
 
 class Effect(ResponseModel):
@@ -96,12 +99,14 @@ class Effect(ResponseModel):
     shader_id: str | None
     params: list[float]
     thumb_url: str
+    active: bool
 
 
 class Filter(ResponseModel):
     id: str
     name: str
     matrix: list[float]
+    active: bool
 
 
 class Shader(ResponseModel):
@@ -122,6 +127,8 @@ class Template(ResponseModel):
 
 
 class Catalogue(ResponseModel):
+    """Entries with `active` false are not offered, but existing designs still refer to them."""
+
     brands: list[Brand]
     styles: list[Style]
     style_colors: list[StyleColor]
