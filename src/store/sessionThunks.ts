@@ -7,6 +7,7 @@ import {
   closeAccount,
   openAccount,
   selectOpenAccountId,
+  selectToken,
   type SessionState,
 } from './sessionSlice';
 import type { AppThunk } from './store';
@@ -60,5 +61,15 @@ export function endSession({ deleteDrafts = false } = {}): AppThunk {
     if (deleteDrafts) {
       await files.deletePath(`documents/accounts/${accountId}`);
     }
+  };
+}
+
+/** Signing out also works offline: the token is then erased from the phone but not revoked. */
+export function signOut(): AppThunk {
+  return async (dispatch, getState, { httpClient }) => {
+    const headers = { Authorization: `Bearer ${selectToken(getState())}` };
+    // An API endpoint would be aborted when `endSession` resets the API state.
+    httpClient.post('/auth/signout', undefined, { headers }).catch(() => undefined);
+    await dispatch(endSession());
   };
 }
