@@ -1,0 +1,142 @@
+import type { TextLayer } from '../../services/api/generatedApi';
+import type { Bounds } from '../geometry';
+import { rotatePoint, roundTo, toDegrees, toRadians, type Point } from '../math';
+import { getGlyphPath, type FontSet } from './fontFace';
+import { getParagraphDirection, shapeLine, type ShapedGlyph, type ShapedLine } from './shapeLine';
+import { wrapParagraph } from './wrapParagraph';
+
+/** Above this size a word that is too wide stays whole, so that the text shrinks instead. */
+const MAX_WORD_SPLIT_FONT_SIZE = 24;
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+/** In em. Keeps the arc of text with no advance (a lone mark) finite. */
+const MIN_RADIUS = 0.01;
+
+export type TextProperties = Pick<
+  TextLayer,
+  | 'text'
+  | 'fontId'
+  | 'fontSize'
+  | 'align'
+  | 'lineSpacing'
+  | 'letterSpacing'
+  | 'curve'
+  | 'outlineWidth'
+>;
+
+export interface TextLayout extends Pick<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'> {
+  /** The length of the longest line's baseline. */
+  advanceWidth: number;
+  /** The middle of the first baseline, from the centre of the ink. */
+  origin: Point;
+}
+
+/** Shaped lines by direction and text. Valid for layouts that differ only in `fontSize`. */
+export type ShapingCache = Map<string, ShapedLine>;
+
+type PlacedGlyph = ShapedGlyph & { rotation: number };
+
+function shapeLines(
+  properties: TextProperties,
+  fonts: FontSet,
+  maxWidth: number,
+  cache: ShapingCache,
+): ShapedLine[] {
+  return properties.text.split('\n').flatMap(paragraph => {
+    const context = { ...properties, fonts, direction: getParagraphDirection(paragraph) };
+    function shapeText(text: string): ShapedLine {
+      const key = context.direction + text;
+      const line = cache.get(key) ?? shapeLine(text, context);
+      cache.set(key, line);
+      return line;
+    }
+    return wrapParagraph(paragraph, {
+      maxWidth: maxWidth / properties.fontSize - 2 * properties.outlineWidth,
+      letterSpacing: properties.letterSpacing,
+      canSplitWords: properties.fontSize <= MAX_WORD_SPLIT_FONT_SIZE,
+      measureText: text => shapeText(text).width,
+    }).map(shapeText);
+  });
+}
+
+/** Returns the y of the centre of the concentric baselines, so that none spans more than `curve`. */
+function getArcCenterY(lines: ShapedLine[], { curve, lineSpacing }: TextProperties): number {
+  const centers = lines.map((line, index) => {
+    const radius = Math.max(line.width / toRadians(Math.abs(curve)), MIN_RADIUS);
+    return index * lineSpacing + Math.sign(curve) * radius;
+  });
+  return curve > 0 ? Math.max(...centers) : Math.min(...centers);
+}
+
+/** Maps a `point` of a straight baseline to the arc about (0, `centerY`). */
+function bendPoint(point: Point, centerY: number): Point & { rotation: number } {
+  const radius = centerY - point.y;
+  const angle = point.x / radius;
+  return {
+    x: radius * Math.sin(angle),
+    y: centerY - radius * Math.cos(angle),
+    rotation: roundTo(toDegrees(angle) % 360, 2),
+  };
+}
+
+/** Positions each glyph in em, from the middle of the first baseline. */
+function placeGlyphs(
+  lines: ShapedLine[],
+  width: number,
+  properties: TextProperties,
+): PlacedGlyph[] {
+  const centerY = properties.curve === 0 ? null : getArcCenterY(lines, properties);
+  return lines.flatMap((line, index) => {
+    const left = (width - line.width) * ALIGNMENT_FRACTIONS[properties.align] - width / 2;
+    return line.clusters.flatMap(({ x, advance, glyphs }) => {
+      const middle = { x: left + x + advance / 2, y: index * properties.lineSpacing, rotation: 0 };
+      const { rotation, ...anchor } = centerY === null ? middle : bendPoint(middle, centerY);
+      return glyphs.map(glyph => {
+        const offset = rotatePoint({ x: glyph.x - advance / 2, y: glyph.y }, rotation);
+        return { ...glyph, x: anchor.x + offset.x, y: anchor.y + offset.y, rotation };
+      });
+    });
+  });
+}
+
+function measureInk(glyphs: PlacedGlyph[]): Bounds {
+  if (glyphs.length === 0) {
+    return { left: 0, top: 0, right: 0, bottom: 0 };
+  }
+  const ink = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { font, glyphId, x, y, rotation } of glyphs) {
+    const path = getGlyphPath(font, glyphId);
+    // Font outlines have y pointing up, where a clockwise angle is negative.
+    const box = (rotation === 0 ? path : path.rotate(-toRadians(rotation))).bbox;
+    ink.left = Math.min(ink.left, x + box.minX / font.unitsPerEm);
+    ink.right = Math.max(ink.right, x + box.maxX / font.unitsPerEm);
+    ink.top = Math.min(ink.top, y - box.maxY / font.unitsPerEm);
+    ink.bottom = Math.max(ink.bottom, y - box.minY / font.unitsPerEm);
+  }
+  return ink;
+}
+
+/** Converts text to glyphs centred on their ink, wrapping baselines longer than `maxWidth`. */
+export function layoutText(
+  properties: TextProperties,
+  fonts: FontSet,
+  maxWidth = Infinity,
+  cache: ShapingCache = new Map(),
+): TextLayout {
+  const lines = shapeLines(properties, fonts, maxWidth, cache);
+  const width = Math.max(...lines.map(line => line.width));
+  const glyphs = placeGlyphs(lines, width, properties);
+  const ink = measureInk(glyphs);
+  const center = { x: (ink.left + ink.right) / 2, y: (ink.top + ink.bottom) / 2 };
+  const toPixels = (length: number) => roundTo(length * properties.fontSize, 2);
+  return {
+    glyphs: glyphs.map(({ font, ...glyph }) => ({
+      ...glyph,
+      x: toPixels(glyph.x - center.x),
+      y: toPixels(glyph.y - center.y),
+    })),
+    inkWidth: toPixels(ink.right - ink.left + 2 * properties.outlineWidth),
+    inkHeight: toPixels(ink.bottom - ink.top + 2 * properties.outlineWidth),
+    advanceWidth: toPixels(width),
+    origin: { x: toPixels(-center.x), y: toPixels(-center.y) },
+  };
+}
