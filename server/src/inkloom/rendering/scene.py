@@ -9,7 +9,7 @@ from typing import Literal
 
 from pydantic import BaseModel
 
-from inkloom.rendering.layers import LayerInput
+from inkloom.rendering.layers import ImageLayerInput, LayerInput
 from inkloom.schemas import ResponseModel
 
 MOCKUP_WIDTH = 1200
@@ -36,6 +36,9 @@ class ImageSource(BaseModel):
     width: int
     height: int
 
+    def get_key(self, *, for_print: bool) -> str:
+        return self.original_key if for_print else self.editor_key
+
 
 class EffectProgram(BaseModel):
     kind: EffectKind
@@ -49,10 +52,14 @@ class SideScene(BaseModel):
     pixels_per_cm: float
     layers: list[LayerInput]
     filter_matrix: list[float] | None
+    common_shader_source: str
     cutout_shader_source: str
     effects: dict[str, EffectProgram]
     images: dict[str, ImageSource]
     font_keys: dict[str, str]
+
+    def get_effect(self, layer: ImageLayerInput) -> EffectProgram | None:
+        return self.effects[layer.effect_id] if layer.effect_id else None
 
 
 class GarmentMaps(BaseModel):
