@@ -12,6 +12,10 @@ async function writeFile(path: FilePath, blob: Blob): Promise<void> {
   await (await fileStore).put(`/${path}`, new Response(blob, { headers }));
 }
 
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
 async function listPaths(): Promise<FilePath[]> {
   const requests = await (await fileStore).keys();
   return requests.map(request => new URL(request.url).pathname.slice(1) as FilePath);
@@ -42,6 +46,7 @@ export const files: FileService = {
     }
     await writeFile(path, await response.blob());
   },
+  copyFile: async (sourceUri, path) => writeFile(path, await readBlob(sourceUri)),
   async listFiles(directory) {
     const paths = (await listPaths()).filter(path => path.replace(/\/[^/]*$/, '') === directory);
     return Promise.all(
@@ -63,4 +68,6 @@ export const files: FileService = {
       }
     }
   },
+  deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
+  createFormPart: readBlob,
 };

@@ -1,13 +1,36 @@
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
-import type { DesignDocument } from '../artwork/types';
+import {
+  createEntityAdapter,
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { SIDE_NAMES, type DesignDocument } from '../artwork/types';
+import type { DesignDetail } from '../services/api/generatedApi';
 import { closeAccount } from './sessionSlice';
+import type { RootState } from './store';
+
+/** The fields of the Save dialog. */
+export type DesignDetails = Pick<DesignDetail, 'title' | 'visibility' | 'allowRemix'>;
 
 export interface Draft {
   id: string;
   /** The saved design that this draft edits. */
   designId: string | null;
   document: DesignDocument;
-  updatedAt: number;
+  details: DesignDetails;
+  /** The server's id for each image that it has received, by the layer's `imageId`. */
+  uploadIds: Record<string, string>;
+  /** Null until the first edit. */
+  updatedAt: number | null;
+}
+
+type DraftChanges = Partial<Omit<Draft, 'id' | 'updatedAt'>>;
+
+/** An untouched or empty draft exists in memory only, and is not listed. */
+export function isPersistent(draft: Draft): draft is Draft & { updatedAt: number } {
+  return (
+    draft.updatedAt !== null && SIDE_NAMES.some(name => draft.document[name].layers.length > 0)
+  );
 }
 
 const draftsAdapter = createEntityAdapter<Draft>();
@@ -15,6 +38,35 @@ const draftsAdapter = createEntityAdapter<Draft>();
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: draftsAdapter.getInitialState(),
-  reducers: {},
+  reducers: {
+    addDrafts: (state, action: PayloadAction<Draft[]>) => draftsAdapter.addMany(state, action),
+    updateDraft: {
+      prepare: (id: string, changes: DraftChanges) => ({
+        payload: { id, changes: { ...changes, updatedAt: Date.now() } },
+      }),
+      reducer: (state, action: PayloadAction<{ id: string; changes: Partial<Draft> }>) =>
+        draftsAdapter.updateOne(state, action),
+    },
+    deleteDraft: (state, action: PayloadAction<string>) => draftsAdapter.removeOne(state, action),
+  },
   extraReducers: builder => builder.addCase(closeAccount, () => draftsAdapter.getInitialState()),
 });
+
+export const { addDrafts, updateDraft, deleteDraft } = draftsSlice.actions;
+
+export function selectDraft(state: RootState, draftId: string | null): Draft | undefined {
+  return draftId === null ? undefined : state.drafts.entities[draftId];
+}
+
+export function selectOpenDraft(state: RootState): Draft | undefined {
+  return selectDraft(state, state.editor.draftId);
+}
+
+/** Most recently edited first. */
+export const selectPersistentDrafts = createSelector(
+  (state: RootState) => state.drafts.entities,
+  drafts =>
+    Object.values(drafts)
+      .filter(isPersistent)
+      .sort((first, second) => second.updatedAt - first.updatedAt),
+);

@@ -1,5 +1,7 @@
 import type { DeviceServices } from '../services/device/deviceServices';
 
+const getPath = uri => uri.replace('file:///', '');
+
 /** In-memory services. Pass `overrides` for any other service that a test uses. */
 export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
   const contents = new Map();
@@ -12,6 +14,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
       getFileUri: async path => (contents.has(path) ? `file:///${path}` : null),
       readFile: async path => contents.get(path),
       downloadFile: jest.fn(async (url, path) => void contents.set(path, Buffer.from(url))),
+      copyFile: async (uri, path) => void contents.set(path, contents.get(getPath(uri))),
       listFiles: async directory =>
         listPaths(directory).map((path, index) => ({
           path,
@@ -19,6 +22,8 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
           modifiedAt: index,
         })),
       deletePath: async root => listPaths(root).forEach(path => contents.delete(path)),
+      deleteTemporaryFile: async uri => void contents.delete(getPath(uri)),
+      createFormPart: async uri => uri,
     },
     keychain: {
       getToken: async () => token,

@@ -14,16 +14,21 @@ export interface FileEntry {
   modifiedAt: number;
 }
 
-/** Writes create missing directories and are atomic. */
+/** Writes create missing directories and are atomic. A path's content never changes. */
 export interface FileService {
   /** Returns a URI that `<Image>` can show, or null if the file does not exist. */
   getFileUri(path: FilePath): Promise<string | null>;
   readFile(path: FilePath): Promise<Uint8Array>;
   downloadFile(url: string, path: FilePath): Promise<void>;
+  copyFile(sourceUri: string, path: FilePath): Promise<void>;
   /** Lists the files directly in `directory`; none if it does not exist. */
   listFiles(directory: FilePath): Promise<FileEntry[]>;
   /** Deletes a file or a directory tree, if it exists. */
   deletePath(path: FilePath): Promise<void>;
+  /** Deletes a file that the camera, the album or the resizer returned. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Returns the value that makes `FormData` send the file at `uri`. */
+  createFormPart(uri: string): Promise<unknown>;
 }
 
 export interface KeychainService {

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  copyFile,
   DocumentDirectoryPath,
   downloadFile,
   exists,
@@ -10,6 +11,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { base64 } from '@scure/base';
+import uuid from 'react-native-uuid';
 import type { FilePath, FileService } from '../deviceServices';
 
 function getAbsolutePath(path: FilePath): string {
@@ -17,9 +19,29 @@ function getAbsolutePath(path: FilePath): string {
   return root + path.slice(path.indexOf('/'));
 }
 
-async function deleteIfPresent(absolutePath: string): Promise<void> {
-  if (await exists(absolutePath)) {
-    await unlink(absolutePath);
+async function deleteIfPresent(location: string): Promise<void> {
+  if (await exists(location)) {
+    await unlink(location);
+  }
+}
+
+/** `write` fills a file in the cache directory, where the system removes an abandoned one. */
+async function writeAtomically(
+  path: FilePath,
+  write: (partialPath: string) => Promise<void>,
+): Promise<void> {
+  const absolutePath = getAbsolutePath(path);
+  const partialPath = getAbsolutePath(`cache/${uuid.v4()}.partial`);
+  try {
+    await write(partialPath);
+    await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+    await moveFile(partialPath, absolutePath);
+  } catch (error) {
+    await deleteIfPresent(partialPath);
+    // iOS refuses to move onto an existing file, which has the same content.
+    if (!(await exists(absolutePath))) {
+      throw error;
+    }
   }
 }
 
@@ -29,18 +51,15 @@ export const files: FileService = {
     return (await exists(absolutePath)) ? `file://${absolutePath}` : null;
   },
   readFile: async path => base64.decode(await readFile(getAbsolutePath(path), 'base64')),
-  async downloadFile(url, path) {
-    const absolutePath = getAbsolutePath(path);
-    const partialPath = `${absolutePath}.partial`;
-    await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
-    const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath }).promise;
-    if (statusCode !== 200) {
-      await deleteIfPresent(partialPath);
-      throw new Error(`Download of ${path} returned status ${statusCode}`);
-    }
-    await deleteIfPresent(absolutePath);
-    await moveFile(partialPath, absolutePath);
-  },
+  downloadFile: (url, path) =>
+    writeAtomically(path, async partialPath => {
+      const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath }).promise;
+      if (statusCode !== 200) {
+        throw new Error(`Download of ${path} returned status ${statusCode}`);
+      }
+    }),
+  copyFile: (sourceUri, path) =>
+    writeAtomically(path, partialPath => copyFile(sourceUri, partialPath)),
   async listFiles(directory) {
     const absolutePath = getAbsolutePath(directory);
     const entries = (await exists(absolutePath)) ? await readDir(absolutePath) : [];
@@ -53,4 +72,7 @@ export const files: FileService = {
       }));
   },
   deletePath: path => deleteIfPresent(getAbsolutePath(path)),
+  deleteTemporaryFile: deleteIfPresent,
+  // Android requires a type; the server identifies the format by content.
+  createFormPart: async uri => ({ uri, name: 'image', type: 'application/octet-stream' }),
 };
