@@ -70,6 +70,84 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
+      query: queryArg => ({
+        url: `/feed`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    likeDesign: build.mutation<LikeDesignApiResponse, LikeDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}/like`,
+        method: 'POST',
+      }),
+    }),
+    unlikeDesign: build.mutation<UnlikeDesignApiResponse, UnlikeDesignApiArg>({
+      query: queryArg => ({
+        url: `/designs/${encodeURIComponent(String(queryArg.designId))}/like`,
+        method: 'DELETE',
+      }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: queryArg => ({ url: `/users/${encodeURIComponent(String(queryArg.userId))}` }),
+    }),
+    followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/follow`,
+        method: 'POST',
+      }),
+    }),
+    unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/follow`,
+        method: 'DELETE',
+      }),
+    }),
+    listFollowers: build.query<ListFollowersApiResponse, ListFollowersApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/followers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listFollowing: build.query<ListFollowingApiResponse, ListFollowingApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/following`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+      query: queryArg => ({
+        url: `/users/me/blocks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/block`,
+        method: 'POST',
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: queryArg => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/block`,
+        method: 'DELETE',
+      }),
+    }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: queryArg => ({ url: `/reports`, method: 'POST', body: queryArg.reportInput }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -122,6 +200,60 @@ export type DeleteDesignApiArg = {
 export type RemixDesignApiResponse = /** status 201 Successful Response */ DesignDetail;
 export type RemixDesignApiArg = {
   designId: string;
+};
+export type GetFeedApiResponse = /** status 200 Successful Response */ DesignPage;
+export type GetFeedApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type LikeDesignApiResponse = /** status 200 Successful Response */ LikeState;
+export type LikeDesignApiArg = {
+  designId: string;
+};
+export type UnlikeDesignApiResponse = /** status 200 Successful Response */ LikeState;
+export type UnlikeDesignApiArg = {
+  designId: string;
+};
+export type GetProfileApiResponse = /** status 200 Successful Response */ Profile;
+export type GetProfileApiArg = {
+  userId: string;
+};
+export type FollowUserApiResponse = /** status 200 Successful Response */ FollowState;
+export type FollowUserApiArg = {
+  userId: string;
+};
+export type UnfollowUserApiResponse = /** status 200 Successful Response */ FollowState;
+export type UnfollowUserApiArg = {
+  userId: string;
+};
+export type ListFollowersApiResponse = /** status 200 Successful Response */ UserPage;
+export type ListFollowersApiArg = {
+  userId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFollowingApiResponse = /** status 200 Successful Response */ UserPage;
+export type ListFollowingApiArg = {
+  userId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ UserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type CreateReportApiResponse = /** status 201 Successful Response */ ReportReceipt;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
 };
 export type Health = {
   status: 'ok';
@@ -521,4 +653,52 @@ export type DesignInput = {
 export type VisibilityInput = {
   visibility: 'private' | 'public';
   allowRemix?: boolean;
+};
+export type LikeState = {
+  liked: boolean;
+  likeCount: number;
+};
+export type Profile = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  bio: string;
+  followerCount: number;
+  followingCount: number;
+  createdAt: string;
+  /** Whether the caller follows this user. */
+  following: boolean;
+  /** Whether the caller has blocked this user. */
+  blocked: boolean;
+  publicDesignCount: number;
+  /** Returned to the user only. */
+  privateDesignCount: number | null;
+};
+export type FollowState = {
+  following: boolean;
+  followerCount: number;
+};
+export type ListedUser = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  bio: string;
+  followerCount: number;
+  followingCount: number;
+  createdAt: string;
+  /** Whether the caller follows this user. */
+  following: boolean;
+};
+export type UserPage = {
+  items: ListedUser[];
+  nextCursor: string | null;
+};
+export type ReportReceipt = {
+  id: string;
+};
+export type ReportInput = {
+  targetType: 'design' | 'user';
+  targetId: string;
+  reason: 'copyright' | 'hate' | 'sexual' | 'violence' | 'spam' | 'impersonation' | 'other';
+  details?: string;
 };
