@@ -5,10 +5,11 @@ import { expireSession, selectToken, type SessionState } from '../../store/sessi
 import type { StoreExtra } from '../../store/storeExtra';
 import { createOfflineError, toApiError, type ApiError } from './apiError';
 
-const sendRequest: BaseQueryFn<AxiosRequestConfig & { body?: unknown }, unknown, ApiError> = async (
-  { body, headers, ...config },
-  { getState, dispatch, extra, signal },
-) => {
+export const sendRequest: BaseQueryFn<
+  AxiosRequestConfig & { body?: unknown },
+  unknown,
+  ApiError
+> = async ({ body, headers, ...config }, { getState, dispatch, extra, signal }) => {
   const state = getState() as { session: SessionState; network: NetworkState };
   if (!selectIsOnline(state)) {
     return { error: createOfflineError() };

@@ -14,11 +14,15 @@ class RateLimits(BaseModel):
     resets_per_ip: PositiveInt = 300
     uploads_per_user: PositiveInt = 400
     saves_per_user: PositiveInt = 300
+    orders_per_user: PositiveInt = 100
+    payments_per_user: PositiveInt = 60
 
 
 class AccountSettings(BaseSettings):
     session_lifetime: timedelta = timedelta(days=90)
     rate_limits: RateLimits = RateLimits()
+
+    sign_in_redirect_urls: tuple[str, ...] = ("inkloom://sign-in",)
 
     google_issuer: str = "https://accounts.google.com"
     google_client_id: str | None = None
