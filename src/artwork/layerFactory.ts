@@ -1,10 +1,10 @@
-import { nanoid } from '@reduxjs/toolkit';
+import uuid from 'react-native-uuid';
 import type { ImageLayer, TextLayer } from '../services/api/generatedApi';
 import { DARK_INK } from './color';
 import { FULL_CROP } from './crop';
 import { getFitFactor, getLayerFrame, type Area } from './geometry';
 import { resizeLayer, shrinkLayerToFit } from './resizeLayer';
-import { fitTextLayer } from './text/fitText';
+import { fitTextLayer, type TextLayerSource } from './text/fitText';
 import type { FontSet } from './text/fontFace';
 import type { DesignDocument } from './types';
 
@@ -13,7 +13,7 @@ const DEFAULT_CENTER_Y = 0.4;
 /** The fraction of the print area that a new image spans. */
 const DEFAULT_IMAGE_EXTENT = 0.8;
 
-export const DEFAULT_TEXT_STYLE = {
+const DEFAULT_TEXT_STYLE = {
   fontId: 'anton',
   colorHex: DARK_INK,
   fontSize: 64,
@@ -31,7 +31,7 @@ export type LayerImage = Pick<
 >;
 
 export function createLayerId(): string {
-  return nanoid();
+  return uuid.v4();
 }
 
 function createLayerBase(area: Area) {
@@ -48,13 +48,17 @@ export function createDocument(styleId: string, colorId: string): DesignDocument
   };
 }
 
+/** Returns the style and position of text that has not been typed yet. */
+export function createBlankText(area: Area): TextLayerSource {
+  return { ...createLayerBase(area), ...DEFAULT_TEXT_STYLE, type: 'text', text: '' };
+}
+
 export function createTextLayer(
   properties: Partial<TextLayer> & Pick<TextLayer, 'text'>,
   fonts: FontSet,
   area: Area,
 ): TextLayer {
-  const layer = { ...createLayerBase(area), ...DEFAULT_TEXT_STYLE, ...properties };
-  return fitTextLayer({ ...layer, type: 'text' }, fonts, area);
+  return fitTextLayer({ ...createBlankText(area), ...properties }, fonts, area);
 }
 
 export function createImageLayer(

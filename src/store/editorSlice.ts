@@ -1,17 +1,26 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { DesignDocument, SideName } from '../artwork/types';
 import { closeAccount } from './sessionSlice';
 
 export const MAX_HISTORY_LENGTH = 100;
 
+/** A document, with the side on which the edit that separates it from the present was made. */
+interface HistoryEntry {
+  document: DesignDocument;
+  sideName: SideName;
+}
+
 interface EditorState {
   draftId: string | null;
   document: DesignDocument | null;
   sideName: SideName;
+  /** May name a layer that undo has removed; redo then restores the selection too. */
   selectedLayerId: string | null;
-  undoStack: DesignDocument[];
-  redoStack: DesignDocument[];
+  undoStack: HistoryEntry[];
+  redoStack: HistoryEntry[];
   lastGroupKey: string | null;
+  /** The last resize or rotation did not fit in the print area. */
+  isEditRejected: boolean;
 }
 
 const initialState: EditorState = {
@@ -22,28 +31,93 @@ const initialState: EditorState = {
   undoStack: [],
   redoStack: [],
   lastGroupKey: null,
+  isEditRejected: false,
 };
+
+/** Leaves out the glyphs, which are large and follow from a layer's other fields. */
+function serializeDocument(document: DesignDocument): string {
+  return JSON.stringify(document, (key, value: unknown) => (key === 'glyphs' ? undefined : value));
+}
+
+function restoreEntry(state: EditorState, source: HistoryEntry[], target: HistoryEntry[]): void {
+  const entry = source.pop();
+  if (entry && state.document) {
+    target.push({ document: state.document, sideName: entry.sideName });
+    Object.assign(state, entry, { lastGroupKey: null });
+  }
+}
 
 export const editorSlice = createSlice({
   name: 'editor',
   initialState,
   reducers: {
-    openDocument: (
-      _state,
-      action: PayloadAction<{ draftId: string; document: DesignDocument }>,
-    ) => ({ ...initialState, ...action.payload }),
-    /** Consecutive edits with the same `groupKey` are one undo step. */
-    editDocument(state, action: PayloadAction<{ document: DesignDocument; groupKey?: string }>) {
+    openDocument(_state, action: PayloadAction<{ draftId: string; document: DesignDocument }>) {
+      const { front, back } = action.payload.document;
+      const isBackOnly = front.layers.length === 0 && back.layers.length > 0;
+      return { ...initialState, ...action.payload, sideName: isBackOnly ? 'back' : 'front' };
+    },
+    closeDocument: () => initialState,
+    /** Consecutive edits with one `groupKey` are one undo step, or none if they change nothing. */
+    editDocument(draft, action: PayloadAction<{ document: DesignDocument; groupKey?: string }>) {
+      const state = original(draft) as EditorState;
       const { document, groupKey } = action.payload;
-      if (state.document && groupKey !== state.lastGroupKey) {
-        state.undoStack = [...state.undoStack, state.document].slice(-MAX_HISTORY_LENGTH);
+      const serialized = serializeDocument(document);
+      if (!state.document || serialized === serializeDocument(state.document)) {
+        return state;
       }
-      state.document = document;
-      state.redoStack = [];
-      state.lastGroupKey = groupKey ?? null;
+      const groupStart = groupKey === state.lastGroupKey ? state.undoStack.at(-1) : undefined;
+      const edited = { ...state, document, redoStack: [], lastGroupKey: groupKey ?? null };
+      if (!groupStart) {
+        const entry = { document: state.document, sideName: state.sideName };
+        return { ...edited, undoStack: [...state.undoStack, entry].slice(-MAX_HISTORY_LENGTH) };
+      }
+      return serialized === serializeDocument(groupStart.document)
+        ? { ...edited, undoStack: state.undoStack.slice(0, -1), lastGroupKey: null }
+        : edited;
+    },
+    undo: state => restoreEntry(state, state.undoStack, state.redoStack),
+    redo: state => restoreEntry(state, state.redoStack, state.undoStack),
+    showSide(state, action: PayloadAction<SideName>) {
+      state.sideName = action.payload;
+      state.selectedLayerId = null;
+    },
+    setSelectedLayer(state, action: PayloadAction<string | null>) {
+      state.selectedLayerId = action.payload;
+    },
+    setEditRejected(state, action: PayloadAction<boolean>) {
+      state.isEditRejected = action.payload;
     },
   },
   extraReducers: builder => builder.addCase(closeAccount, () => initialState),
+  selectors: {
+    selectDocument: state => state.document,
+    selectDraftId: state => state.draftId,
+    selectSideName: state => state.sideName,
+    selectSelectedLayer: state =>
+      state.document?.[state.sideName].layers.find(layer => layer.id === state.selectedLayerId),
+    selectCanUndo: state => state.undoStack.length > 0,
+    selectCanRedo: state => state.redoStack.length > 0,
+    selectIsEditRejected: state => state.isEditRejected,
+  },
 });
 
-export const { openDocument, editDocument } = editorSlice.actions;
+export const {
+  openDocument,
+  closeDocument,
+  editDocument,
+  undo,
+  redo,
+  showSide,
+  setSelectedLayer,
+  setEditRejected,
+} = editorSlice.actions;
+
+export const {
+  selectDocument,
+  selectDraftId,
+  selectSideName,
+  selectSelectedLayer,
+  selectCanUndo,
+  selectCanRedo,
+  selectIsEditRejected,
+} = editorSlice.selectors;

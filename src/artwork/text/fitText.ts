@@ -6,7 +6,7 @@ import type { FontSet } from './fontFace';
 import { layoutText, type ShapingCache } from './layoutText';
 
 /** A text layer before layout. */
-type TextLayerSource = Omit<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'>;
+export type TextLayerSource = Omit<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'>;
 
 /** In em: room for ink that extends beyond a line's advance, such as a script font's swash. */
 const OVERHANG_ALLOWANCE = 2;
