@@ -94,21 +94,24 @@ def create_layer_shader(
 
 def draw_image_layer(
     canvas: skia.Canvas,
-    paint: skia.Paint,
     layer: ImageLayerInput,
     scene: SideScene,
     shader: skia.Shader,
+    side_filter: skia.ColorFilter | None,
 ) -> None:
     """Fill the layer's shape with `shader`, which is in frame units."""
-    frame = measure_image_layer(layer, scene.images[layer.image_id])
-    long_side = IMAGE_BASE_SIZE * layer.scale
-    paint.setShader(shader.makeWithLocalMatrix(skia.Matrix.Scale(long_side, long_side)))
+    color_filter = side_filter
     effect = scene.get_effect(layer)
     if effect and effect.kind == "colorMatrix":
         effect_filter = skia.ColorFilters.Matrix(effect.params)
-        side_filter = paint.refColorFilter()
-        paint.setColorFilter(
-            skia.ColorFilters.Compose(side_filter, effect_filter) if side_filter else effect_filter
-        )
+        color_filter = side_filter.makeComposed(effect_filter) if side_filter else effect_filter
+    long_side = IMAGE_BASE_SIZE * layer.scale
+    # `Paint.setShader` would copy the shader by encoding its images as PNG.
+    paint = skia.Paint(
+        AntiAlias=True,
+        Shader=shader.makeWithLocalMatrix(skia.Matrix.Scale(long_side, long_side)),
+        ColorFilter=color_filter,
+    )
+    frame = measure_image_layer(layer, scene.images[layer.image_id])
     canvas.translate(frame.left(), frame.top())
     canvas.drawPath(create_shape_path(layer.shape, frame.width(), frame.height()), paint)

@@ -8,6 +8,7 @@ from PIL.PngImagePlugin import PngInfo
 
 from inkloom.rendering.layers import IMAGE_BASE_SIZE, ImageLayerInput
 from inkloom.rendering.mockup import render_mockup
+from inkloom.rendering.pixels import convert_to_pillow
 from inkloom.rendering.scene import (
     Assets,
     EffectProgram,
@@ -16,12 +17,14 @@ from inkloom.rendering.scene import (
     Rectangle,
     SideScene,
 )
-from inkloom.rendering.side import Pixels, render_side
+from inkloom.rendering.side import render_side
 
 PRINT_DPI = 300
 CM_PER_INCH = 2.54
 PREVIEW_SCALE = 1.5
 THUMB_WIDTH = 600
+# Lossless alpha triples the encoding time.
+WEBP_ALPHA_QUALITY = 85
 EFFECT_THUMBNAIL_AREA = Rectangle(x=0, y=0, w=160, h=200)
 
 
@@ -44,21 +47,16 @@ def list_asset_keys(scene: SideScene, *, for_print: bool) -> set[str]:
     return keys
 
 
-def convert_to_image(pixels: Pixels) -> Image.Image:
-    height, width, _ = pixels.shape
-    return Image.frombytes("RGBa", (width, height), pixels)
-
-
 def encode_webp(image: Image.Image, **options: int) -> bytes:
     output = BytesIO()
-    image.convert("RGBA").save(output, "WEBP", **options)
+    image.convert("RGBA").save(output, "WEBP", alpha_quality=WEBP_ALPHA_QUALITY, **options)
     return output.getvalue()
 
 
 def render_preview(garment: Garment, scene: SideScene | None, assets: Assets) -> Preview:
-    mockup = convert_to_image(render_mockup(garment, scene, assets, PREVIEW_SCALE))
+    mockup = render_mockup(garment, scene, assets, PREVIEW_SCALE)
     return Preview(
-        full=encode_webp(mockup, quality=88, method=0),
+        full=encode_webp(mockup, quality=88, method=1),
         thumb=encode_webp(mockup.reduce(mockup.width // THUMB_WIDTH), quality=80, method=2),
     )
 
@@ -66,7 +64,7 @@ def render_preview(garment: Garment, scene: SideScene | None, assets: Assets) ->
 def render_print_file(scene: SideScene, assets: Assets) -> bytes:
     """Return the print area as a transparent sRGB PNG at `PRINT_DPI`."""
     scale = PRINT_DPI / CM_PER_INCH / scene.pixels_per_cm
-    image = convert_to_image(render_side(scene, assets, scale, for_print=True)).convert("RGBA")
+    image = convert_to_pillow(render_side(scene, assets, scale, for_print=True)).convert("RGBA")
     chunks = PngInfo()
     chunks.add(b"sRGB", b"\0")
     output = BytesIO()
@@ -107,4 +105,4 @@ def render_effect_thumbnail(
         images={"photo": source},
         font_keys={},
     )
-    return encode_webp(convert_to_image(render_side(scene, {"photo": photo}, 1)), quality=80)
+    return encode_webp(convert_to_pillow(render_side(scene, {"photo": photo}, 1)), quality=80)

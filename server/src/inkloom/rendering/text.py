@@ -69,17 +69,22 @@ def measure_text_layer(layer: TextLayerInput, fonts: Fonts) -> skia.Rect:
 
 
 def draw_text_layer(
-    canvas: skia.Canvas, paint: skia.Paint, layer: TextLayerInput, fonts: Fonts
+    canvas: skia.Canvas, layer: TextLayerInput, fonts: Fonts, side_filter: skia.ColorFilter | None
 ) -> None:
     runs = create_glyph_runs(layer, fonts)
     if layer.outline_width:
-        stroke_paint = skia.Paint(paint)
-        stroke_paint.setColor4f(skia.Color4f(*parse_color(layer.outline_color_hex)))
-        stroke_paint.setStyle(skia.Paint.kStroke_Style)
-        stroke_paint.setStrokeJoin(skia.Paint.kRound_Join)
-        stroke_paint.setStrokeWidth(2 * layer.outline_width * layer.font_size)
+        outline_paint = skia.Paint(
+            AntiAlias=True,
+            Color4f=skia.Color4f(*parse_color(layer.outline_color_hex)),
+            ColorFilter=side_filter,
+            Style=skia.Paint.kStroke_Style,
+            StrokeJoin=skia.Paint.kRound_Join,
+            StrokeWidth=2 * layer.outline_width * layer.font_size,
+        )
         for run in runs:
-            canvas.drawPath(run.path, stroke_paint)
+            canvas.drawPath(run.path, outline_paint)
     for run in runs:
-        paint.setColor4f(skia.Color4f(*parse_color(run.color_hex)))
-        canvas.drawPath(run.path, paint)
+        color = skia.Color4f(*parse_color(run.color_hex))
+        canvas.drawPath(
+            run.path, skia.Paint(AntiAlias=True, Color4f=color, ColorFilter=side_filter)
+        )

@@ -1,0 +1,26 @@
+"""Pixel buffers that Skia draws into and that NumPy and Pillow read."""
+
+import numpy as np
+import skia
+from numpy.typing import NDArray
+from PIL import Image
+
+# Rows of premultiplied RGBA.
+Pixels = NDArray[np.uint8]
+
+
+def create_pixels(width: int, height: int) -> Pixels:
+    return np.zeros((height, width, 4), np.uint8)
+
+
+def create_surface(pixels: Pixels) -> skia.Surface:
+    return skia.Surface(pixels, skia.kRGBA_8888_ColorType, skia.kPremul_AlphaType)
+
+
+def convert_to_skia(pixels: Pixels) -> skia.Image:
+    return skia.Image.fromarray(pixels, skia.kRGBA_8888_ColorType, skia.kPremul_AlphaType)
+
+
+def convert_to_pillow(pixels: Pixels) -> Image.Image:
+    height, width, _ = pixels.shape
+    return Image.frombytes("RGBa", (width, height), pixels)
