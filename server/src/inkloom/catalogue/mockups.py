@@ -1,14 +1,14 @@
-"""Mock-ups of unprinted garments, rendered on first use and cached in storage."""
+"""Mock-ups of garments, unprinted or with a template's artwork."""
 
-from hashlib import sha256
+from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from inkloom.catalogue.files import DIGEST_LENGTH
-from inkloom.catalogue.models import Shader, Style, StyleColor
+from inkloom.catalogue.models import FABRIC_SHADER_ID, Shader, Style, StyleColor
+from inkloom.catalogue.render_jobs import RenderJob, get_rendered_key, run_render_job
 from inkloom.rendering.layers import SideName
-from inkloom.rendering.outputs import Preview, render_preview
-from inkloom.rendering.scene import Garment
+from inkloom.rendering.outputs import Preview, list_asset_keys, render_preview
+from inkloom.rendering.scene import Assets, Garment, SideScene
 from inkloom.resources import Resources
 
 
@@ -20,19 +20,30 @@ async def load_garment(
         color_hex=color.hex,
         trim_hex=color.trim_hex,
         is_heather=color.heather,
-        fabric_shader_source=(await session.get_one(Shader, "fabric")).source,
+        fabric_shader_source=(await session.get_one(Shader, FABRIC_SHADER_ID)).source,
+    )
+
+
+def render_mockup_files(garment: Garment, scene: SideScene | None, assets: Assets) -> list[bytes]:
+    preview = render_preview(garment, scene, assets)
+    return [preview.full, preview.thumb]
+
+
+def create_mockup_job(garment: Garment, scene: SideScene | None = None) -> RenderJob:
+    """The job's outputs are the full-size mock-up and its thumbnail."""
+    scene_keys = list_asset_keys(scene, for_print=False) if scene else set()
+    return RenderJob(
+        output_keys=[get_rendered_key([garment, scene], suffix) for suffix in ("", "-thumb")],
+        asset_keys={*garment.maps.model_dump().values(), *scene_keys},
+        render=partial(render_mockup_files, garment, scene),
     )
 
 
 async def get_blank_preview(resources: Resources, garment: Garment) -> Preview:
-    digest = sha256(garment.model_dump_json().encode()).hexdigest()[:DIGEST_LENGTH]
-    full_key, thumb_key = (f"catalogue/mockups/{digest}{end}" for end in (".webp", "-thumb.webp"))
+    job = create_mockup_job(garment)
     try:
-        files = await resources.storage.read_files([full_key, thumb_key])
-        return Preview(full=files[full_key], thumb=files[thumb_key])
+        files = await resources.storage.read_files(job.output_keys)
     except FileNotFoundError:
-        assets = await resources.storage.read_files(garment.maps.model_dump().values())
-    preview = await resources.process_pool.run_function(render_preview, garment, None, assets)
-    await resources.storage.write_file(full_key, preview.full)
-    await resources.storage.write_file(thumb_key, preview.thumb)
-    return preview
+        files = await run_render_job(resources, job)
+    full_key, thumb_key = job.output_keys
+    return Preview(full=files[full_key], thumb=files[thumb_key])

@@ -1,12 +1,25 @@
 """Catalogue rows are deactivated and never deleted, because designs refer to them."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ARRAY, Double, ForeignKey, Text
+from sqlalchemy import ARRAY, CheckConstraint, Double, ForeignKey, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from inkloom.database import Base
+
+COMMON_SHADER_ID = "common"
+FABRIC_SHADER_ID = "fabric"
+CUTOUT_SHADER_ID = "cutout"
+
+
+class CatalogueRevision(Base):
+    """One row, whose id a trigger replaces on each write to any other catalogue table."""
+
+    __tablename__ = "catalogue_revision"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class CatalogueEntry(Base):
@@ -26,6 +39,10 @@ class Brand(CatalogueEntry):
 
 class Style(CatalogueEntry):
     __tablename__ = "styles"
+    __table_args__ = (
+        CheckConstraint("gender IN ('men', 'women', 'kids')", name="gender"),
+        CheckConstraint("base_price > 0", name="base_price"),
+    )
 
     brand_id: Mapped[str] = mapped_column(ForeignKey(Brand.id))
     name: Mapped[str]
@@ -37,6 +54,8 @@ class Style(CatalogueEntry):
     currency: Mapped[str]
     # A `Rectangle` for each side name.
     print_area: Mapped[dict[str, Any]]
+    # The distance from the shoulder down to the print area, for each side name.
+    print_top_cm: Mapped[dict[str, Any]]
     pixels_per_cm: Mapped[float]
     # A `GarmentMaps` for each side name.
     map_keys: Mapped[dict[str, Any]]
@@ -48,6 +67,10 @@ class Style(CatalogueEntry):
 
 class StyleColor(CatalogueEntry):
     __tablename__ = "style_colors"
+    __table_args__ = (
+        CheckConstraint("hex ~ '^#[0-9A-Fa-f]{6}$'", name="hex"),
+        CheckConstraint("trim_hex ~ '^#[0-9A-Fa-f]{6}$'", name="trim_hex"),
+    )
 
     style_id: Mapped[str] = mapped_column(ForeignKey(Style.id))
     name: Mapped[str]
@@ -65,6 +88,9 @@ class StockPhoto(CatalogueEntry):
     author: Mapped[str]
     license: Mapped[str]
     source: Mapped[str]
+    # The name of the directory that supplied the file.
+    pack: Mapped[str]
+    source_digest: Mapped[str]
     original_key: Mapped[str]
     editor_key: Mapped[str]
     width: Mapped[int]
@@ -91,6 +117,12 @@ class Shader(CatalogueEntry):
 
 class Effect(CatalogueEntry):
     __tablename__ = "effects"
+    __table_args__ = (
+        CheckConstraint(
+            "kind = CASE WHEN shader_id IS NULL THEN 'colorMatrix' ELSE 'shader' END", name="kind"
+        ),
+        CheckConstraint("kind = 'shader' OR cardinality(params) = 20", name="params"),
+    )
 
     name: Mapped[str]
     category: Mapped[str]
@@ -101,6 +133,7 @@ class Effect(CatalogueEntry):
 
 class Filter(CatalogueEntry):
     __tablename__ = "filters"
+    __table_args__ = (CheckConstraint("cardinality(matrix) = 20", name="matrix"),)
 
     name: Mapped[str]
     matrix: Mapped[list[float]] = mapped_column(ARRAY(Double))
@@ -119,6 +152,9 @@ class Template(CatalogueEntry):
 
 class ShippingZone(CatalogueEntry):
     __tablename__ = "shipping_zones"
+    __table_args__ = (
+        CheckConstraint("first_item_price >= 0 AND additional_item_price >= 0", name="prices"),
+    )
 
     currency: Mapped[str]
     first_item_price: Mapped[int]
