@@ -68,6 +68,7 @@ export const files: FileService = {
       }
     }
   },
+  readTemporaryFile: async uri => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
   createFormPart: readBlob,
 };

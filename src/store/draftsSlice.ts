@@ -34,10 +34,11 @@ export function isPersistent(draft: Draft): draft is Draft & { updatedAt: number
 }
 
 const draftsAdapter = createEntityAdapter<Draft>();
+const initialState = draftsAdapter.getInitialState({ hasWriteFailed: false });
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: draftsAdapter.getInitialState(),
+  initialState,
   reducers: {
     addDrafts: (state, action: PayloadAction<Draft[]>) => draftsAdapter.addMany(state, action),
     updateDraft: {
@@ -48,11 +49,14 @@ export const draftsSlice = createSlice({
         draftsAdapter.updateOne(state, action),
     },
     deleteDraft: (state, action: PayloadAction<string>) => draftsAdapter.removeOne(state, action),
+    setWriteFailed(state, action: PayloadAction<boolean>) {
+      state.hasWriteFailed = action.payload;
+    },
   },
-  extraReducers: builder => builder.addCase(closeAccount, () => draftsAdapter.getInitialState()),
+  extraReducers: builder => builder.addCase(closeAccount, () => initialState),
 });
 
-export const { addDrafts, updateDraft, deleteDraft } = draftsSlice.actions;
+export const { addDrafts, updateDraft, deleteDraft, setWriteFailed } = draftsSlice.actions;
 
 export function selectDraft(state: RootState, draftId: string | null): Draft | undefined {
   return draftId === null ? undefined : state.drafts.entities[draftId];

@@ -1,6 +1,7 @@
 import type { SkSurface } from '@shopify/react-native-skia';
 import { createContext, use, type RefObject } from 'react';
 import type { View } from 'react-native';
+import type { AlbumImage, CameraService, ResizedImage, ResizeOptions } from './imageServices';
 
 /**
  * A path relative to one of the app's two directories, whose absolute locations change between
@@ -25,7 +26,8 @@ export interface FileService {
   listFiles(directory: FilePath): Promise<FileEntry[]>;
   /** Deletes a file or a directory tree, if it exists. */
   deletePath(path: FilePath): Promise<void>;
-  /** Deletes a file that the camera, the album or the resizer returned. */
+  /** A temporary file is one whose `uri` the camera, the album or the resizer returned. */
+  readTemporaryFile(uri: string): Promise<Uint8Array>;
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Returns the value that makes `FormData` send the file at `uri`. */
   createFormPart(uri: string): Promise<unknown>;
@@ -61,14 +63,19 @@ export type HapticKind = 'selection' | 'success' | 'warning';
 export interface DeviceServices {
   /** The server's origin, without a trailing slash. The API's media URLs are relative to it. */
   apiUrl: string;
+  camera: CameraService;
   files: FileService;
   keychain: KeychainService;
   sharing: SharingService;
   signInBrowser: SignInBrowserService;
   createSkiaSurface(width: number, height: number): SkSurface | null;
   openSystemSettings(): Promise<void>;
+  /** Opens the system picker. Returns null if the user cancels. */
+  pickAlbumImage(): Promise<AlbumImage | null>;
   playHaptic(kind: HapticKind): void;
   recordError(error: Error): void;
+  /** Decodes by content and writes an upright copy without EXIF data. Never enlarges. */
+  resizeImage(uri: string, options: ResizeOptions): Promise<ResizedImage>;
   /** Reports the current status and each change. Returns the function that unsubscribes. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
 }

@@ -19,6 +19,10 @@ function getAbsolutePath(path: FilePath): string {
   return root + path.slice(path.indexOf('/'));
 }
 
+async function readBytes(location: string): Promise<Uint8Array> {
+  return base64.decode(await readFile(location, 'base64'));
+}
+
 async function deleteIfPresent(location: string): Promise<void> {
   if (await exists(location)) {
     await unlink(location);
@@ -50,7 +54,7 @@ export const files: FileService = {
     const absolutePath = getAbsolutePath(path);
     return (await exists(absolutePath)) ? `file://${absolutePath}` : null;
   },
-  readFile: async path => base64.decode(await readFile(getAbsolutePath(path), 'base64')),
+  readFile: path => readBytes(getAbsolutePath(path)),
   downloadFile: (url, path) =>
     writeAtomically(path, async partialPath => {
       const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath }).promise;
@@ -72,6 +76,7 @@ export const files: FileService = {
       }));
   },
   deletePath: path => deleteIfPresent(getAbsolutePath(path)),
+  readTemporaryFile: readBytes,
   deleteTemporaryFile: deleteIfPresent,
   // Android requires a type; the server identifies the format by content.
   createFormPart: async uri => ({ uri, name: 'image', type: 'application/octet-stream' }),
