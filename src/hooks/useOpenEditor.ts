@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import type { LayerImage } from '../artwork/layerFactory';
 import type { DesignDetail, Template } from '../services/api/generatedApi';
-import type { LayerImage } from '../services/layerImages';
 import type { Draft } from '../store/draftsSlice';
 import {
   openBlankDraft,

@@ -7,10 +7,7 @@ import { cacheFile, getCachePath } from './fileCache';
  * In a draft, `imageUrl` is the catalogue URL of a stock photo, or the `FilePath` of the
  * editor-size copy of any other image.
  */
-export type LayerImage = Pick<
-  ImageLayer,
-  'imageId' | 'imageUrl' | 'imageWidth' | 'imageHeight' | 'sourceKind'
->;
+type ImageLocation = Pick<ImageLayer, 'imageUrl'>;
 
 export const STOCK_IMAGE_DIRECTORY = 'documents/stock-images';
 
@@ -22,14 +19,14 @@ function isServerUrl(imageUrl: string): boolean {
   return imageUrl.startsWith('/');
 }
 
-export function getEditorCopyPath({ imageUrl }: Pick<LayerImage, 'imageUrl'>): FilePath {
+export function getEditorCopyPath({ imageUrl }: ImageLocation): FilePath {
   return isServerUrl(imageUrl)
     ? getCachePath(imageUrl, STOCK_IMAGE_DIRECTORY)
     : (imageUrl as FilePath);
 }
 
 /** The file exists only for an image that came from this phone's camera or album. */
-export function getOriginalPath(image: Pick<LayerImage, 'imageUrl'>): FilePath {
+export function getOriginalPath(image: ImageLocation): FilePath {
   return `${getEditorCopyPath(image)}.original`;
 }
 
@@ -62,7 +59,7 @@ export function mapImageLayers(
  */
 export async function readLayerImage(
   services: Pick<DeviceServices, 'apiUrl' | 'files'>,
-  layer: Pick<LayerImage, 'imageUrl'>,
+  layer: ImageLocation,
 ): Promise<Uint8Array> {
   const { files } = services;
   const path = getEditorCopyPath(layer);

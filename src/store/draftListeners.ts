@@ -14,6 +14,7 @@ import {
   deleteDraft,
   isPersistent,
   selectDraft,
+  selectHasWriteFailed,
   selectOpenDraft,
   selectPersistentDrafts,
   setWriteFailed,
@@ -27,12 +28,9 @@ import { showToast } from './toastSlice';
 /** Lists the image files of the drafts and of the open draft's undo and redo steps. */
 function selectReferencedPaths(state: RootState): FilePath[] {
   const { undoStack, redoStack } = state.editor;
-  const documents = Object.values(state.drafts.entities).map(({ document }) => document);
-  if (selectOpenDraft(state)) {
-    documents.push(...undoStack, ...redoStack);
-  }
-  return documents
-    .flatMap(listImageLayers)
+  const history = selectOpenDraft(state) ? [...undoStack, ...redoStack] : [];
+  return [...Object.values(state.drafts.entities), ...history]
+    .flatMap(({ document }) => listImageLayers(document))
     .flatMap(layer => [getEditorCopyPath(layer), getOriginalPath(layer)]);
 }
 
@@ -141,11 +139,11 @@ function addStorageListeners(startListening: StartListening): void {
       });
       try {
         await writer.flushWrites();
-        if (getState().drafts.hasWriteFailed) {
+        if (selectHasWriteFailed(getState())) {
           dispatch(setWriteFailed(false));
         }
       } catch {
-        if (!getState().drafts.hasWriteFailed) {
+        if (!selectHasWriteFailed(getState())) {
           dispatch(setWriteFailed(true));
           dispatch(showToast(t('create.drafts.writeFailed'), 'error'));
         }

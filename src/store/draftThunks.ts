@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 import uuid from 'react-native-uuid';
+import { createDocument } from '../artwork/layerFactory';
 import type { DesignDocument } from '../artwork/types';
 import { designApi } from '../services/api/designApi';
-import type { DesignDetail, Side, Template } from '../services/api/generatedApi';
+import type { DesignDetail, Template } from '../services/api/generatedApi';
 import type { FilePath } from '../services/device/deviceServices';
 import { cacheFile, getCachePath } from '../services/fileCache';
 import { getImageDirectory, listOwnImages, mapImageLayers } from '../services/layerImages';
@@ -13,7 +14,6 @@ import { selectOpenAccountId } from './sessionSlice';
 import type { AppThunk, RootState } from './store';
 import { showToast } from './toastSlice';
 
-const EMPTY_SIDE: Side = { filterId: null, layers: [] };
 const DEFAULT_DETAILS: DesignDetails = { title: '', visibility: 'private', allowRemix: false };
 
 export function selectImageDirectory(state: RootState): FilePath {
@@ -24,8 +24,16 @@ export function selectImageDirectory(state: RootState): FilePath {
   return getImageDirectory(accountId);
 }
 
-function getDocument({ styleId, colorId, front, back }: DesignDetail | Template): DesignDocument {
-  return { styleId, colorId, front: front ?? EMPTY_SIDE, back: back ?? EMPTY_SIDE };
+export function getDocument({
+  styleId,
+  colorId,
+  front,
+  back,
+}: DesignDetail | Template): DesignDocument {
+  if (!front || !back) {
+    throw new Error('front and back are null, because the design belongs to another user');
+  }
+  return { styleId, colorId, front, back };
 }
 
 export function openDraft({ id, document }: Draft): AppThunk<void> {
@@ -51,13 +59,11 @@ function openNewDraft(fields: Pick<Draft, 'document'> & Partial<Draft>): AppThun
 export function openBlankDraft(): AppThunk<void> {
   return (dispatch, getState) => {
     const { styles, styleColors } = selectCatalogueIndex(getState());
-    const style = styles.find(({ active }) => active);
-    const color = styleColors.find(({ styleId }) => styleId === style?.id);
+    const color = styleColors.find(({ styleId }) => styleId === styles[0]?.id);
     if (!color) {
       throw new Error('The catalogue has no active style with a colour');
     }
-    const { styleId, id: colorId } = color;
-    dispatch(openNewDraft({ document: { styleId, colorId, front: EMPTY_SIDE, back: EMPTY_SIDE } }));
+    dispatch(openNewDraft({ document: createDocument(color.styleId, color.id) }));
   };
 }
 

@@ -24,10 +24,12 @@ export interface Draft {
   updatedAt: number | null;
 }
 
+export type PersistentDraft = Draft & { updatedAt: number };
+
 type DraftChanges = Partial<Omit<Draft, 'id' | 'updatedAt'>>;
 
 /** An untouched or empty draft exists in memory only, and is not listed. */
-export function isPersistent(draft: Draft): draft is Draft & { updatedAt: number } {
+export function isPersistent(draft: Draft): draft is PersistentDraft {
   return (
     draft.updatedAt !== null && SIDE_NAMES.some(name => draft.document[name].layers.length > 0)
   );
@@ -53,10 +55,12 @@ export const draftsSlice = createSlice({
       state.hasWriteFailed = action.payload;
     },
   },
+  selectors: { selectHasWriteFailed: state => state.hasWriteFailed },
   extraReducers: builder => builder.addCase(closeAccount, () => initialState),
 });
 
 export const { addDrafts, updateDraft, deleteDraft, setWriteFailed } = draftsSlice.actions;
+export const { selectHasWriteFailed } = draftsSlice.selectors;
 
 export function selectDraft(state: RootState, draftId: string | null): Draft | undefined {
   return draftId === null ? undefined : state.drafts.entities[draftId];

@@ -1,8 +1,9 @@
 import uuid from 'react-native-uuid';
+import type { LayerImage } from '../artwork/layerFactory';
 import type { Media } from '../services/api/generatedApi';
 import { mediaApi } from '../services/api/mediaApi';
 import { createEditorCopy, type PreparedImage } from '../services/imagePreparation';
-import { getEditorCopyPath, getOriginalPath, type LayerImage } from '../services/layerImages';
+import { getEditorCopyPath, getOriginalPath } from '../services/layerImages';
 import { selectImageDirectory } from './draftThunks';
 import type { AppThunk } from './store';
 

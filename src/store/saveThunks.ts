@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { DesignDocument } from '../artwork/types';
 import { createOfflineError, toApiError, type ApiError } from '../services/api/apiError';
 import { designApi } from '../services/api/designApi';
 import type { DesignDetail, DesignInput, ImageLayer } from '../services/api/generatedApi';
@@ -10,6 +11,7 @@ import {
   mapImageLayers,
 } from '../services/layerImages';
 import { deleteDraft, updateDraft, type Draft } from './draftsSlice';
+import { getDocument } from './draftThunks';
 import { uploadImage } from './imageThunks';
 import { selectIsOnline } from './networkSlice';
 import type { AppThunk } from './store';
@@ -19,6 +21,12 @@ export type SaveProgress =
   | { phase: 'uploading'; imageIndex: number; imageCount: number; fraction: number }
   | { phase: 'submitting' };
 
+export interface SaveResult {
+  design: DesignDetail;
+  /** True if an editor-size copy was uploaded in place of an original that no longer exists. */
+  hasReducedImage: boolean;
+}
+
 interface SaveOptions {
   onProgress: (progress: SaveProgress) => void;
   /** Stops the save while it is uploading. */
@@ -26,7 +34,7 @@ interface SaveOptions {
 }
 
 /** Saves `draft` as a design and deletes it. After a failure it keeps its finished uploads. */
-export function saveDraft(draft: Draft, options: SaveOptions): AppThunk<Promise<DesignDetail>> {
+export function saveDraft(draft: Draft, options: SaveOptions): AppThunk<Promise<SaveResult>> {
   return async (dispatch, getState) => {
     if (!selectIsOnline(getState())) {
       throw createOfflineError();
@@ -47,8 +55,15 @@ export function saveDraft(draft: Draft, options: SaveOptions): AppThunk<Promise<
       ]),
     );
     dispatch(deleteDraft(draft.id));
-    return design;
+    return {
+      design,
+      hasReducedImage: sumImageWidths(getDocument(design)) < sumImageWidths(draft.document),
+    };
   };
+}
+
+function sumImageWidths(document: DesignDocument): number {
+  return listOwnImages(document).reduce((total, { imageWidth }) => total + imageWidth, 0);
 }
 
 function removeUploadIds(draft: Draft, expiredIds: string[]): Draft {

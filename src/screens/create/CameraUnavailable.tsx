@@ -1,0 +1,106 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import { Trans, useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Text } from '../../components/Text';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
+import type { UnavailableReason } from './useCameraAccess';
+
+const RECOVERY_ICONS = { denied: Settings, missing: LibraryBig, failed: RotateCw };
+const SETTINGS_STEPS = ['open', 'enable', 'return'] as const;
+
+interface CameraUnavailableProps {
+  reason: UnavailableReason;
+  isImporting: boolean;
+  onRecover: () => void;
+  onOpenAlbum: () => void;
+}
+
+export function CameraUnavailable({
+  reason,
+  isImporting,
+  onRecover,
+  onOpenAlbum,
+}: CameraUnavailableProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon={CameraOff}
+          title={t(`create.camera.${reason}.title`)}
+          message={t(`create.camera.${reason}.message`)}
+        >
+          {reason === 'denied' && <SettingsSteps />}
+        </EmptyState>
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          icon={RECOVERY_ICONS[reason]}
+          label={t(`create.camera.${reason}.action`)}
+          testID="camera-button-recover"
+          onPress={onRecover}
+        />
+        <Button
+          variant="outline"
+          icon={Images}
+          label={t('create.camera.chooseFromAlbum')}
+          loading={isImporting}
+          testID="camera-button-album"
+          onPress={onOpenAlbum}
+        />
+      </View>
+    </>
+  );
+}
+
+function SettingsSteps() {
+  return (
+    <View style={styles.steps}>
+      {SETTINGS_STEPS.map((step, index) => (
+        <View key={step} accessible style={styles.step}>
+          <View style={styles.stepNumber}>
+            <Text variant="caption" weight="semiBold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {index + 1}
+            </Text>
+          </View>
+          <Text variant="small" style={styles.stepText}>
+            <Trans
+              i18nKey={`create.camera.steps.${step}`}
+              components={{ strong: <Text variant="small" weight="semiBold" /> }}
+            />
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.md },
+  steps: {
+    width: '100%',
+    maxWidth: 280,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.md,
+  },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stepNumber: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.track,
+  },
+  stepText: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { MOCKUP_HEIGHT, MOCKUP_WIDTH } from '../../artwork/types';
+import { Button } from '../../components/Button';
+import { DocumentThumbnail } from '../../components/DocumentThumbnail';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import type { PersistentDraft } from '../../store/draftsSlice';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { getCoverSide } from './draftSummary';
+
+const MINUTE_MS = 60_000;
+
+interface DraftCardProps {
+  draft: PersistentDraft;
+  title: string;
+  currentTime: number;
+  width: number;
+  onContinue: () => void;
+  onDiscard: () => void;
+}
+
+export function DraftCard({
+  draft,
+  title,
+  currentTime,
+  width,
+  onContinue,
+  onDiscard,
+}: DraftCardProps) {
+  const { t } = useTranslation();
+  const time =
+    currentTime - draft.updatedAt < MINUTE_MS
+      ? t('create.drafts.justNow')
+      : formatDistanceStrict(draft.updatedAt, currentTime, { addSuffix: true });
+  return (
+    <View testID="create-card-draft" style={[styles.card, { width }]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onContinue} style={styles.shirt}>
+        <DocumentThumbnail
+          document={draft.document}
+          sideName={getCoverSide(draft.document)}
+          zoom={1}
+          style={styles.thumbnail}
+        />
+      </Pressable>
+      <View style={styles.text}>
+        <Text variant="caption" color={colors.hint}>
+          {t(draft.designId ? 'create.drafts.editedSaved' : 'create.drafts.edited', { time })}
+        </Text>
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          size="small"
+          label={t('create.drafts.continue')}
+          aria-label={t('create.drafts.continueLabel', { title })}
+          testID="create-draft-continue"
+          onPress={onContinue}
+        />
+        <IconButton
+          icon={Trash2}
+          variant="plain"
+          color={colors.textSecondary}
+          label={t('create.drafts.discardLabel', { title })}
+          testID="create-draft-discard"
+          onPress={onDiscard}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    minHeight: 168,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    overflow: 'hidden',
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.tile,
+  },
+  shirt: {
+    position: 'absolute',
+    top: -6,
+    right: -8,
+    width: '60%',
+    transform: [{ rotate: '5deg' }],
+  },
+  thumbnail: { aspectRatio: MOCKUP_WIDTH / MOCKUP_HEIGHT, backgroundColor: colors.transparent },
+  text: { width: '48%', gap: spacing.xs },
+  actions: { alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
