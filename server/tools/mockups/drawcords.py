@@ -36,7 +36,7 @@ def draw_drawcord(canvas: Canvas, body_surface: Field, sign: int) -> None:
     outline = join_curves(offset_curve(path, CORD_RADIUS), offset_curve(path, -CORD_RADIUS)[::-1])
     cord = canvas.create_panel(outline, x, y, height, edge_radius=CORD_RADIUS)
     add_rib(cord, cord.project_onto(path, radius=0.6), BRAID_PITCH)
-    canvas.draw_panel(cord)
+    canvas.draw_panel(cord, shadow_opacity=0.35)
 
     angles = np.linspace(0, 2 * np.pi, KNOT_VERTEX_COUNT)
     ellipse = np.column_stack([np.cos(angles), np.sin(angles + KNOT_SKEW_RADIANS)]) * KNOT_RADII
