@@ -22,6 +22,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
           modifiedAt: index,
         })),
       deletePath: async root => listPaths(root).forEach(path => contents.delete(path)),
+      readTemporaryFile: async uri => contents.get(getPath(uri)),
       deleteTemporaryFile: async uri => void contents.delete(getPath(uri)),
       createFormPart: async uri => uri,
     },

@@ -10,7 +10,7 @@ import {
   readFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { base64 } from '@scure/base';
+import { toByteArray } from 'base64-js';
 import uuid from 'react-native-uuid';
 import type { FilePath, FileService } from '../deviceServices';
 
@@ -20,7 +20,7 @@ function getAbsolutePath(path: FilePath): string {
 }
 
 async function readBytes(location: string): Promise<Uint8Array> {
-  return base64.decode(await readFile(location, 'base64'));
+  return toByteArray(await readFile(location, 'base64'));
 }
 
 async function deleteIfPresent(location: string): Promise<void> {
