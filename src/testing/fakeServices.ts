@@ -31,6 +31,9 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
       setToken: async value => void (token = value),
       clearToken: async () => void (token = null),
     },
+    // Required here, so that only the tests that draw load Skia.
+    createSkiaSurface: (width, height) =>
+      require('@shopify/react-native-skia').Skia.Surface.Make(width, height),
     openSystemSettings: jest.fn(),
     playHaptic: jest.fn(),
     recordError: jest.fn(),

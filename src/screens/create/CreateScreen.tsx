@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../theme/tokens';
+import { DraftSection } from './DraftSection';
 import { SourceSection } from './SourceSection';
 import { TemplateSection } from './TemplateSection';
 
@@ -12,6 +13,7 @@ export function CreateScreen() {
     <Screen>
       <TabHeader title={t('common.tabs.Create')} />
       <ScrollView>
+        <DraftSection />
         <View style={styles.sections}>
           <SourceSection />
           <TemplateSection />
