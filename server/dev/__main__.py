@@ -18,6 +18,7 @@ from dev.database import (
     prepare_database,
 )
 from dev.demo_content import import_demo_content
+from dev.openid_server import run_openid_server
 from dev.payment_gateway import FakePaymentGateway
 from dev.settings import SERVER_DIRECTORY, DevOptions, create_dev_settings
 from dev.smtp_server import run_smtp_server
@@ -30,6 +31,7 @@ from inkloom.worker import create_worker
 SHUTDOWN_TIMEOUT_SECONDS = 2
 
 options = DevOptions()
+options.data_directory.mkdir(parents=True, exist_ok=True)
 settings = create_dev_settings(options)
 payment_gateway = FakePaymentGateway(options.data_directory)
 
@@ -63,7 +65,10 @@ def prepare_photos(context: typer.Context) -> None:
 @app.command("api")
 def run_api() -> None:
     """Run the API with local SMTP and OpenID servers."""
-    with run_smtp_server(options.smtp_port, options.data_directory / "mail.jsonl"):
+    with (
+        run_smtp_server(options.smtp_port, options.data_directory / "mail.jsonl"),
+        run_openid_server(options.openid_port),
+    ):
         config = uvicorn.Config(
             create_app(settings, payment_gateway),
             host=options.dev_host,

@@ -1,6 +1,8 @@
 from pathlib import Path
 from typing import Any
 
+from cryptography.hazmat.primitives.asymmetric import ec
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from pydantic_settings import BaseSettings, DotEnvSettingsSource, EnvSettingsSource
 
 from inkloom.settings import Settings
@@ -34,14 +36,36 @@ def get_filesystem_broker_options(data_directory: Path) -> dict[str, Any]:
     }
 
 
+def get_openid_defaults(port: int) -> dict[str, str]:
+    issuer = f"http://localhost:{port}"
+    private_key = ec.generate_private_key(ec.SECP256R1())
+    pem = private_key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    return {
+        "google_issuer": issuer,
+        "google_client_id": "inkloom-google",
+        "google_client_secret": "development",
+        "apple_issuer": issuer,
+        "apple_client_id": "inkloom-apple",
+        "apple_team_id": "DEVTEAM000",
+        "apple_key_id": "DEVKEY0000",
+        "apple_private_key": pem.decode(),
+    }
+
+
 def create_dev_settings(options: DevOptions) -> Settings:
     """Return settings for one machine. The environment and `.env` override each of them."""
+    preview_origins = [
+        f"http://{host}:{options.preview_port}" for host in ("localhost", "127.0.0.1")
+    ]
     defaults: dict[str, Any] = {
+        **get_openid_defaults(options.openid_port),
         "database_url": "postgresql://localhost:5432/inkloom_dev",
         "secret_key": "inkloom-development-key-0123456789",
         "public_url": f"http://{options.dev_host}:{options.api_port}",
-        "cors_origins": [
-            f"http://{host}:{options.preview_port}" for host in ("localhost", options.dev_host)
+        "cors_origins": preview_origins,
+        "sign_in_redirect_urls": [
+            "inkloom://sign-in",
+            *(f"{origin}/sign-in.html" for origin in preview_origins),
         ],
         "broker_url": FILESYSTEM_BROKER_URL,
         "media_storage_url": (options.data_directory / "media").resolve().as_uri(),

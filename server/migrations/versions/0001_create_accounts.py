@@ -13,7 +13,7 @@ def upgrade() -> None:
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("key", "starts_at", name=op.f("pk_rate_limit_windows")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
         "users",
@@ -34,7 +34,13 @@ def upgrade() -> None:
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_email"),
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("password_hash IS NOT NULL"),
     )
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
     op.create_table(

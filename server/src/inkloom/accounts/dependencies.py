@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from inkloom.accounts.models import User
@@ -39,3 +39,10 @@ async def get_viewer_id(user: OptionalUser) -> UUID | None:
 
 
 ViewerId = Annotated[UUID | None, Depends(get_viewer_id)]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from inkloom.database import Base, CreationTime, UuidPrimaryKey
@@ -11,9 +11,13 @@ class User(Base):
     """A deleted account keeps an anonymous row, because orders and remixes refer to it."""
 
     __tablename__ = "users"
+    # An address identifies a password account only. A social account uses it for mail.
+    __table_args__ = (
+        Index(None, "email", unique=True, postgresql_where=text("password_hash IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    email: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None]
     password_hash: Mapped[str | None]
     display_name: Mapped[str]
     bio: Mapped[str] = mapped_column(server_default="")
@@ -45,7 +49,7 @@ class RateLimitWindow(Base):
 
     # A digest, so that the table holds no email or IP address.
     key: Mapped[str] = mapped_column(primary_key=True)
-    starts_at: Mapped[datetime] = mapped_column(primary_key=True)
+    starts_at: Mapped[datetime]
     request_count: Mapped[int]
 
 

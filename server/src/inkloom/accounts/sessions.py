@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User, UserSession
 from inkloom.accounts.schemas import Account, SessionGrant
-from inkloom.errors import UnauthorizedError
+from inkloom.errors import ForbiddenError, UnauthorizedError
 from inkloom.settings import Settings
 
 JWT_ALGORITHM = "HS256"
@@ -20,6 +20,8 @@ def create_session_error() -> UnauthorizedError:
 
 
 async def create_session(session: AsyncSession, settings: Settings, user: User) -> SessionGrant:
+    if user.suspended_at:
+        raise ForbiddenError("account_suspended", "This account is suspended. Contact us for help.")
     session_id = uuid4()
     expires_at = datetime.now(UTC) + settings.session_lifetime
     session.add(UserSession(id=session_id, user_id=user.id, expires_at=expires_at))
