@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import os
 from functools import partial
 from types import FrameType
 from typing import Annotated
@@ -103,6 +104,8 @@ def export_openapi() -> None:
 
 
 if __name__ == "__main__":
+    # npm sets INIT_CWD to the directory that relative path arguments refer to.
+    os.chdir(os.environ.get("INIT_CWD", "."))
     try:
         app(obj=settings)
     except DatabaseUnreachableError as error:

@@ -1,8 +1,11 @@
 """A local OpenID provider that stands in for both Google and Apple."""
 
+import warnings
 from contextlib import AbstractContextManager
 
-from oidc_provider_mock import User, run_server_in_thread
+# The package imports a deprecated Authlib module.
+with warnings.catch_warnings(record=True):
+    from oidc_provider_mock import User, run_server_in_thread
 
 DEMO_IDENTITY = User(sub="sam", claims={"email": "sam@example.com", "name": "Sam Okafor"})
 

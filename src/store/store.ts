@@ -18,8 +18,10 @@ import { draftsSlice } from './draftsSlice';
 import { editorSlice } from './editorSlice';
 import { networkSlice } from './networkSlice';
 import { addOrderListeners } from './orderListeners';
+import { pendingTogglesSlice } from './pendingTogglesSlice';
 import { addSessionListeners } from './sessionListeners';
 import { sessionSlice } from './sessionSlice';
+import { addSocialListeners } from './socialListeners';
 import type { StoreExtra } from './storeExtra';
 import { toastSlice } from './toastSlice';
 
@@ -31,6 +33,7 @@ const rootReducer = combineSlices(
   draftsSlice,
   editorSlice,
   networkSlice,
+  pendingTogglesSlice,
   sessionSlice,
   toastSlice,
 );
@@ -56,6 +59,7 @@ export function createStore(services: DeviceServices): AppStore {
   addSessionListeners(listeners.startListening);
   addCatalogueListeners(listeners.startListening);
   addDraftListeners(listeners.startListening);
+  addSocialListeners(listeners.startListening);
   addOrderListeners(listeners.startListening);
   return configureStore({
     reducer: rootReducer,

@@ -25,7 +25,14 @@ def run_cleanup_after(resources, run_queued_tasks):
 
 
 @pytest.mark.parametrize(
-    ("image_format", "content_type"), [("HEIF", "image/jpeg"), ("JPEG", "image/jpg")]
+    ("image_format", "content_type"),
+    [
+        ("HEIF", "image/jpeg"),
+        ("JPEG", "image/jpg"),
+        ("WEBP", "image/webp"),
+        ("AVIF", "image/avif"),
+        ("GIF", "image/gif"),
+    ],
 )
 async def test_format_comes_from_the_content(owner_client, image_format, content_type):
     file = ("photo.jpg", encode_image(PHOTO, image_format), content_type)

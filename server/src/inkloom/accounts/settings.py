@@ -14,6 +14,7 @@ class RateLimits(BaseModel):
     resets_per_ip: PositiveInt = 300
     uploads_per_user: PositiveInt = 400
     saves_per_user: PositiveInt = 300
+    reports_per_user: PositiveInt = 60
     orders_per_user: PositiveInt = 100
     payments_per_user: PositiveInt = 60
 

@@ -2,7 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, false, literal_column, select, true, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    exists,
+    false,
+    literal_column,
+    select,
+    true,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, undefer
 
@@ -17,7 +27,7 @@ from inkloom.social.models import Like
 IS_DESIGN_PUBLIC = (Design.visibility == literal_column("'public'")) & ~Design.deleted
 
 
-def is_user_visible(viewer_id: UUID | None) -> ColumnElement[bool]:
+def is_user_visible(viewer_id: UUID | BindParameter[UUID] | None) -> ColumnElement[bool]:
     """Match active `User` rows that have no block with the viewer in either direction."""
     if viewer_id is None:
         return IS_USER_ACTIVE

@@ -55,10 +55,9 @@ async def load_usable_uploads(
         .order_by(Upload.id)
     )
     uploads = (await session.scalars(query)).all()
-    if image_ids - {str(upload.id) for upload in uploads}:
-        raise InvalidInputError(
-            "unknown_image", "A picture in this design is no longer available. Add it again."
-        )
+    if missing_ids := image_ids - {str(upload.id) for upload in uploads}:
+        message = "A picture in this design is no longer available. Add it again."
+        raise InvalidInputError("unknown_image", message, dict.fromkeys(missing_ids, message))
     return uploads
 
 
@@ -100,6 +99,7 @@ async def resolve_side(
             pixels_per_cm=style.pixels_per_cm,
             layers=side.layers,
             filter_matrix=filters[0].matrix if filters else None,
+            common_shader_source=(await session.get_one(Shader, "common")).source,
             cutout_shader_source=(await session.get_one(Shader, "cutout")).source,
             effects={effect.id: await load_effect_program(session, effect) for effect in effects},
             images={
