@@ -10,7 +10,9 @@ import { ordersRoutes } from '../screens/orders/routes';
 import { productRoutes } from '../screens/product/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { accountApi } from '../services/api/accountApi';
 import { useAppSelector } from '../store/hooks';
+import { selectToken } from '../store/sessionSlice';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 
@@ -33,9 +35,13 @@ export function RootNavigator() {
   const isWelcomeDone = useAppSelector(
     ({ session }) => session.account !== null || session.isBrowsingAsGuest,
   );
+  // Keeps the stored account current, and detects a session that was revoked.
+  accountApi.endpoints.getAccount.useQuerySubscription(undefined, {
+    skip: !useAppSelector(selectToken),
+  });
   return (
     <Stack.Navigator
-      initialRouteName={isWelcomeDone || !ROUTES.Welcome ? 'Tabs' : 'Welcome'}
+      initialRouteName={isWelcomeDone ? 'Tabs' : 'Welcome'}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -7,6 +7,7 @@ import create from './en/create.json';
 import design from './en/design.json';
 import editor from './en/editor.json';
 import feed from './en/feed.json';
+import legal from './en/legal.json';
 import library from './en/library.json';
 import moderation from './en/moderation.json';
 import orders from './en/orders.json';
@@ -23,6 +24,7 @@ const translation = {
   design,
   editor,
   feed,
+  legal,
   library,
   moderation,
   orders,

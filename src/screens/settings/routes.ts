@@ -1,4 +1,8 @@
 import type { RouteTable } from '../../navigation/routeTable';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { EditProfileScreen } from './EditProfileScreen';
+import { LegalScreen } from './LegalScreen';
+import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsParamList = {
   Settings: undefined;
@@ -7,4 +11,9 @@ export type SettingsParamList = {
   DeleteAccount: undefined;
 };
 
-export const settingsRoutes: RouteTable<SettingsParamList> = {};
+export const settingsRoutes: RouteTable<SettingsParamList> = {
+  Settings: { component: SettingsScreen },
+  EditProfile: { component: EditProfileScreen },
+  Legal: { component: LegalScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+};

@@ -4,11 +4,56 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    startSocialSignIn: build.mutation<StartSocialSignInApiResponse, StartSocialSignInApiArg>({
+      query: queryArg => ({
+        url: `/auth/social/start`,
+        method: 'POST',
+        body: queryArg.socialStartRequest,
+      }),
+    }),
+    exchangeSocialCode: build.mutation<ExchangeSocialCodeApiResponse, ExchangeSocialCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/social`,
+        method: 'POST',
+        body: queryArg.socialExchangeRequest,
+      }),
+    }),
+    getAppConfig: build.query<GetAppConfigApiResponse, GetAppConfigApiArg>({
+      query: () => ({ url: `/app-config` }),
+    }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: queryArg => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpRequest }),
     }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: queryArg => ({ url: `/auth/signin`, method: 'POST', body: queryArg.signInRequest }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/signout`, method: 'POST' }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: queryArg => ({ url: `/auth/reset`, method: 'POST', body: queryArg.resetRequest }),
+    }),
+    confirmPasswordReset: build.mutation<
+      ConfirmPasswordResetApiResponse,
+      ConfirmPasswordResetApiArg
+    >({
+      query: queryArg => ({
+        url: `/auth/reset/confirm`,
+        method: 'POST',
+        body: queryArg.resetConfirmation,
+      }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/users/me` }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/users/me`, method: 'DELETE' }),
+    }),
+    updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      query: queryArg => ({ url: `/users/me`, method: 'PATCH', body: queryArg.accountUpdate }),
     }),
     getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
       query: () => ({ url: `/catalogue` }),
@@ -221,12 +266,42 @@ const injectedRtkApi = api.injectEndpoints({
 export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type StartSocialSignInApiResponse = /** status 200 Successful Response */ SocialStart;
+export type StartSocialSignInApiArg = {
+  socialStartRequest: SocialStartRequest;
+};
+export type ExchangeSocialCodeApiResponse = /** status 200 Successful Response */ SessionGrant;
+export type ExchangeSocialCodeApiArg = {
+  socialExchangeRequest: SocialExchangeRequest;
+};
+export type GetAppConfigApiResponse = /** status 200 Successful Response */ AppConfig;
+export type GetAppConfigApiArg = void;
 export type SignUpApiResponse = /** status 201 Successful Response */ SessionGrant;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
+export type SignInApiResponse = /** status 200 Successful Response */ SessionGrant;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  resetRequest: ResetRequest;
+};
+export type ConfirmPasswordResetApiResponse = /** status 200 Successful Response */ SessionGrant;
+export type ConfirmPasswordResetApiArg = {
+  resetConfirmation: ResetConfirmation;
+};
 export type GetAccountApiResponse = /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Successful Response */ Account;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
 export type GetCatalogueApiResponse = /** status 200 Successful Response */ Catalogue;
 export type GetCatalogueApiArg = void;
 export type UploadMediaApiResponse = /** status 201 Successful Response */ Media;
@@ -378,6 +453,14 @@ export type ErrorBody = {
     [key: string]: string;
   } | null;
 };
+export type SocialStart = {
+  authorizationUrl: string;
+};
+export type SocialStartRequest = {
+  provider: 'apple' | 'google';
+  codeChallenge: string;
+  redirectUrl: string;
+};
 export type Account = {
   id: string;
   displayName: string;
@@ -392,10 +475,35 @@ export type SessionGrant = {
   token: string;
   user: Account;
 };
+export type SocialExchangeRequest = {
+  code: string;
+  codeVerifier: string;
+};
+export type AppConfig = {
+  signInProviders: ('apple' | 'google')[];
+  contactEmail: string;
+};
 export type SignUpRequest = {
   email: string;
   password: string;
   displayName: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type ResetRequest = {
+  email: string;
+};
+export type ResetConfirmation = {
+  email: string;
+  code: string;
+  password: string;
+};
+export type AccountUpdate = {
+  displayName?: string | null;
+  bio?: string | null;
+  avatarId?: string | null;
 };
 export type Brand = {
   id: string;
