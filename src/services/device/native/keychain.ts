@@ -14,10 +14,13 @@ export const keychain: KeychainService = {
     return credentials ? credentials.password : null;
   },
   async setToken(token) {
-    await setGenericPassword('session', token, {
+    const result = await setGenericPassword('session', token, {
       service,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    if (!result) {
+      throw new Error(`The keychain did not store the entry for service ${service}`);
+    }
   },
   async clearToken() {
     await resetGenericPassword({ service });

@@ -1,0 +1,18 @@
+/** The environment variables that a phone bundle embeds. docs/phone.md describes them. */
+const BUILD_VARIABLES = ['INKLOOM_API_HOST', 'DEV_HOST', 'API_PORT'];
+
+// App links match a lower-case host on the default HTTPS port.
+const HOST_NAME_PATTERN = /^[a-z0-9-]+(\.[a-z0-9-]+)+$/;
+
+function validateApiHost(apiHost, { isRelease }) {
+  if (!apiHost && isRelease) {
+    throw new Error('A release build requires INKLOOM_API_HOST; see docs/phone.md');
+  }
+  if (apiHost && !HOST_NAME_PATTERN.test(apiHost)) {
+    throw new Error(
+      `INKLOOM_API_HOST must be a lower-case host name with no scheme, port or path, got "${apiHost}"`,
+    );
+  }
+}
+
+module.exports = { BUILD_VARIABLES, validateApiHost };
