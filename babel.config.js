@@ -1,16 +1,21 @@
-const { BUILD_VARIABLES, validateApiHost } = require('./tooling/phone/buildVariables');
+const {
+  BUILD_VARIABLES,
+  getBuildCacheKey,
+  validateBuildVariables,
+} = require('./tooling/phone/buildVariables');
 
 module.exports = api => {
-  const apiHost = api.cache.using(() => process.env.INKLOOM_API_HOST);
-  validateApiHost(apiHost, { isRelease: api.env('production') });
+  api.cache.using(getBuildCacheKey);
+  validateBuildVariables({ isRelease: api.env('production') });
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: [
-      ['transform-inline-environment-variables', { include: BUILD_VARIABLES }],
-      // zod uses `export * as`.
-      '@babel/plugin-transform-export-namespace-from',
-      // The worklets plugin must be last.
-      'react-native-worklets/plugin',
+    // zod uses `export * as`. The worklets plugin must be last.
+    plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+    overrides: [
+      {
+        test: filename => filename?.endsWith('apiUrl.ts'),
+        plugins: [['transform-inline-environment-variables', { include: BUILD_VARIABLES }]],
+      },
     ],
   };
 };
