@@ -56,6 +56,7 @@ def upgrade() -> None:
         "fonts",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("family", sa.Text(), nullable=False),
+        sa.Column("designer", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
         sa.Column("is_fallback", sa.Boolean(), nullable=False),
         sa.Column("scripts", sa.ARRAY(sa.Text()), nullable=False),

@@ -1,8 +1,14 @@
+import type { ImageTarget } from '../../hooks/useOpenEditor';
 import type { RouteTable } from '../../navigation/routeTable';
+import { CreditsScreen } from './CreditsScreen';
+import { LibraryScreen } from './LibraryScreen';
 
 export type LibraryParamList = {
-  Library: { target: 'newDraft' | 'openDraft' };
+  Library: { target: ImageTarget };
   Credits: undefined;
 };
 
-export const libraryRoutes: RouteTable<LibraryParamList> = {};
+export const libraryRoutes: RouteTable<LibraryParamList> = {
+  Library: { component: LibraryScreen },
+  Credits: { component: CreditsScreen },
+};

@@ -1,29 +1,12 @@
-import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
-import { ErrorState } from '../../components/ErrorState';
-import { Screen } from '../../components/Screen';
+import { useEffect, type PropsWithChildren } from 'react';
 import { refreshCatalogue } from '../../store/catalogueThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { LaunchScreen } from './LaunchScreen';
+import { FirstLaunchScreen } from './FirstLaunchScreen';
 
-/** Mounts `children` once the phone has a catalogue, and keeps that catalogue current. */
+/** Requests the catalogue at launch, and mounts `children` once the phone has a copy. */
 export function CatalogueGate({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const hasCatalogue = useAppSelector(state => state.catalogue.content !== undefined);
-  const [error, setError] = useState<unknown>(null);
-  const loadCatalogue = useCallback(
-    () => void dispatch(refreshCatalogue()).catch(setError),
-    [dispatch],
-  );
-  useEffect(loadCatalogue, [loadCatalogue]);
-
-  if (hasCatalogue) {
-    return children;
-  }
-  return error ? (
-    <Screen>
-      <ErrorState error={error} onRetry={loadCatalogue} />
-    </Screen>
-  ) : (
-    <LaunchScreen />
-  );
+  useEffect(() => void dispatch(refreshCatalogue()), [dispatch]);
+  return hasCatalogue ? children : <FirstLaunchScreen />;
 }

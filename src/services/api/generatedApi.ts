@@ -573,6 +573,7 @@ export type StockPhoto = {
 export type Font = {
   id: string;
   family: string;
+  designer: string;
   category: string;
   license: string;
   fileUrl: string;
@@ -581,6 +582,7 @@ export type Font = {
 export type FallbackFont = {
   id: string;
   family: string;
+  designer: string;
   /** Unicode script names, or 'Emoji'. */
   scripts: string[];
   license: string;

@@ -101,6 +101,7 @@ class Font(CatalogueEntry):
     __tablename__ = "fonts"
 
     family: Mapped[str]
+    designer: Mapped[str]
     category: Mapped[str]
     is_fallback: Mapped[bool]
     scripts: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -76,6 +76,7 @@ class StockPhoto(PhotoCredit):
 class Font(ResponseModel):
     id: str
     family: str
+    designer: str
     category: str
     license: str
     file_url: str
@@ -85,6 +86,7 @@ class Font(ResponseModel):
 class FallbackFont(ResponseModel):
     id: str
     family: str
+    designer: str
     scripts: list[str] = Field(description="Unicode script names, or 'Emoji'.")
     license: str
     file_url: str

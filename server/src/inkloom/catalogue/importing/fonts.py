@@ -22,6 +22,7 @@ class FontRow(EntryRow):
     scripts: Annotated[list[str], SPACE_SEPARATED] = Field(default_factory=list)
     license: str
     file: str
+    designer: str = ""
 
 
 def find_font_file(row: FontRow) -> Path:

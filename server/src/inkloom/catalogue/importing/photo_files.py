@@ -55,6 +55,10 @@ def is_normalized(content: bytes) -> bool:
     )
 
 
+def normalize_image(image: Image.Image) -> Image.Image:
+    return downscale_image(convert_to_srgb(image.copy()), MAX_LONG_SIDE)
+
+
 def encode_photo(image: Image.Image, quality: int) -> EncodedImage:
     image_format = "PNG" if image.mode == "RGBA" else "JPEG"
     return EncodedImage(
@@ -67,7 +71,7 @@ def create_photo_files(content: bytes) -> PhotoFiles:
     if is_normalized(content):
         original = EncodedImage(content, EXTENSIONS[str(image.format)])
     else:
-        image = downscale_image(convert_to_srgb(image.copy()), MAX_LONG_SIDE)
+        image = normalize_image(image)
         original = encode_photo(image, quality=95)
     editor_image = downscale_image(image, EDITOR_LONG_SIDE)
     editor_copy = original if editor_image is image else encode_photo(editor_image, quality=90)
