@@ -64,7 +64,7 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
         # `convert` clips 16-bit grey values instead of scaling them.
         image = image.point(lambda value: value / 257).convert("L")
     alpha = image.convert("RGBA").getchannel("A") if image.has_transparency_data else None
-    image.info.clear()
+    image.info.pop("transparency", None)
     if image.mode not in ("RGB", "L", "CMYK"):
         image = image.convert("L" if image.mode in ("LA", "1") else "RGB")
     if icc_profile:
