@@ -1,5 +1,4 @@
 import type { Crop, ImageLayer } from '../services/api/generatedApi';
-import { getLayerFrame, toFramePoint } from './geometry';
 import { clamp, type Point } from './math';
 
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
@@ -78,17 +77,4 @@ export function getCropForAspectRatio(layer: ImageLayer, aspectRatio: number): C
 export function flipCrop(crop: Crop, { flipX, flipY }: Pick<ImageLayer, 'flipX' | 'flipY'>): Crop {
   const { x, y } = getCropCenter(crop);
   return placeCrop({ x: flipX ? 1 - x : x, y: flipY ? 1 - y : y }, crop.w, crop.h);
-}
-
-/** Converts a print-area `point` to fractions of the stored image; null outside the layer. */
-export function toImagePoint(point: Point, layer: ImageLayer): Point | null {
-  const frame = getLayerFrame(layer);
-  const local = toFramePoint(point, frame);
-  const x = (layer.flipX ? -local.x : local.x) / frame.width;
-  const y = (layer.flipY ? -local.y : local.y) / frame.height;
-  if (Math.abs(x) > 0.5 || Math.abs(y) > 0.5) {
-    return null;
-  }
-  const center = getCropCenter(layer.crop);
-  return { x: center.x + x * layer.crop.w, y: center.y + y * layer.crop.h };
 }
