@@ -1,0 +1,1 @@
+"""Renders the effects in `catalogue/` without a database."""
