@@ -5,6 +5,7 @@ import {
   addPhoto,
   createHttpError,
   createSavedDesign,
+  flushPromises,
   launchStore,
   mockDesignServer,
   TEMPLATE,
@@ -144,15 +145,13 @@ test('a repeated unknown_image ends the save with that error', async () => {
 test('cancelling during an upload creates no design', async () => {
   await addPhoto(store, services);
   const controller = new AbortController();
-  server.uploadMedia.mockImplementation(async () => {
-    controller.abort();
-    return { id: 'upload' };
-  });
+  server.uploadMedia.mockReturnValue(new Promise(() => {}));
+  const pendingSave = saveOpenDraft({ signal: controller.signal });
+  await flushPromises();
 
-  await expect(saveOpenDraft({ signal: controller.signal })).rejects.toMatchObject({
-    name: 'AbortError',
-  });
+  controller.abort();
 
+  await expect(pendingSave).rejects.toMatchObject({ name: 'AbortError' });
   expect(server.createDesign).not.toHaveBeenCalled();
 });
 
