@@ -1,10 +1,10 @@
 import type { Side, Style } from '../services/api/generatedApi';
-import { getLayerBounds, type Area } from './geometry';
+import { getInkBounds, type Area } from './geometry';
 import { resizeLayer, shrinkLayerToFit } from './resizeLayer';
 import type { DesignDocument } from './types';
 
 function fitSide(side: Side, previousArea: Area, area: Area): Side {
-  const inkBottom = Math.max(...side.layers.map(layer => getLayerBounds(layer).bottom));
+  const inkBottom = getInkBounds(side.layers).bottom;
   const factor = Math.min(area.w / previousArea.w, area.h / inkBottom);
   const layers = side.layers.map(layer => {
     const x = area.w / 2 + (layer.x - previousArea.w / 2) * factor;

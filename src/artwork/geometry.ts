@@ -86,6 +86,17 @@ export function getLayerBounds(layer: Layer): Bounds {
   };
 }
 
+/** Returns the bounds of all `layers` together. */
+export function getInkBounds(layers: readonly Layer[]): Bounds {
+  const boxes = layers.map(getLayerBounds);
+  return {
+    left: Math.min(...boxes.map(box => box.left)),
+    top: Math.min(...boxes.map(box => box.top)),
+    right: Math.max(...boxes.map(box => box.right)),
+    bottom: Math.max(...boxes.map(box => box.bottom)),
+  };
+}
+
 export function isLayerInside(layer: Layer, area: Area): boolean {
   const { left, top, right, bottom } = getLayerBounds(layer);
   return Math.max(-left, -top, right - area.w, bottom - area.h) <= BOUNDS_TOLERANCE;

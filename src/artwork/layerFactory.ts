@@ -13,7 +13,7 @@ const DEFAULT_CENTER_Y = 0.4;
 /** The fraction of the print area that a new image spans. */
 const DEFAULT_IMAGE_EXTENT = 0.8;
 
-const DEFAULT_TEXT_STYLE = {
+export const DEFAULT_TEXT_STYLE = {
   fontId: 'anton',
   colorHex: DARK_INK,
   fontSize: 64,

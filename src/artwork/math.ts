@@ -43,3 +43,14 @@ export function rotatePoint(point: Point, degrees: number): Point {
   const sine = Math.sin(toRadians(degrees));
   return { x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine };
 }
+
+export function getDistance(from: Point, to: Point): number {
+  'worklet';
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the clockwise angle of the line from `from` to `to`, in degrees from the x axis. */
+export function getAngle(from: Point, to: Point): number {
+  'worklet';
+  return toDegrees(Math.atan2(to.y - from.y, to.x - from.x));
+}

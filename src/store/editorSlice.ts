@@ -75,6 +75,12 @@ export const editorSlice = createSlice({
         ? { ...edited, undoStack: state.undoStack.slice(0, -1), lastGroupKey: null }
         : edited;
     },
+    /** Discards the edits of `groupKey`, if they are the latest, without a redo step. */
+    revertEditGroup(state, action: PayloadAction<string>) {
+      if (state.lastGroupKey === action.payload) {
+        restoreEntry(state, state.undoStack, []);
+      }
+    },
     undo: state => restoreEntry(state, state.undoStack, state.redoStack),
     redo: state => restoreEntry(state, state.redoStack, state.undoStack),
     showSide(state, action: PayloadAction<SideName>) {
@@ -105,6 +111,7 @@ export const {
   openDocument,
   closeDocument,
   editDocument,
+  revertEditGroup,
   undo,
   redo,
   showSide,

@@ -84,6 +84,11 @@ export function setLayerText(
   };
 }
 
+/** Stops a `setLayerText` that is waiting for a font from editing the document. */
+export function cancelLayerText(layerId: string): void {
+  latestRequests.delete(`${layerId}:text`);
+}
+
 /** Loads the fonts for a text layer with `changes`, then calls `apply` on its current state. */
 function editTextLayer(
   layerId: string,

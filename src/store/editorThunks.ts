@@ -5,7 +5,7 @@ import { getMaxSharpScale, type PrintFinding } from '../artwork/printCheck';
 import { fitTextLayer } from '../artwork/text/fitText';
 import { SIDE_NAMES, type DesignDocument, type Layer } from '../artwork/types';
 import { createOfflineError } from '../services/api/apiError';
-import type { Rectangle } from '../services/api/generatedApi';
+import type { ImageLayer, Rectangle } from '../services/api/generatedApi';
 import { selectCatalogueIndex } from './catalogueIndex';
 import { addLayer, changeLayer } from './editorLayerThunks';
 import { selectOpenDesign } from './editorSelectors';
@@ -15,6 +15,7 @@ import type { AppThunk } from './store';
 
 /** A small photo starts at this scale even if it prints blurry, so that it can be handled. */
 const MIN_INITIAL_IMAGE_SCALE = 1;
+const DEFAULT_CUTOUT_TOLERANCE = 0.2;
 
 /** Adds a photo to the visible side, at a size that prints sharply, and selects it. */
 export function addImageLayer(image: LayerImage): AppThunk<boolean> {
@@ -28,6 +29,12 @@ export function addImageLayer(image: LayerImage): AppThunk<boolean> {
     const scale = Math.min(layer.scale, Math.max(sharpScale, MIN_INITIAL_IMAGE_SCALE));
     return dispatch(addLayer({ ...layer, scale }));
   };
+}
+
+/** Makes `colorHex` transparent in the photo, at the tolerance that the layer already has. */
+export function cutOutColor(layer: ImageLayer, colorHex: string): AppThunk<void> {
+  const tolerance = layer.cutout?.tolerance ?? DEFAULT_CUTOUT_TOLERANCE;
+  return changeLayer(layer.id, { cutout: { colorHex, tolerance } });
 }
 
 /** Wraps text that is wider than `area` at the minimum font size. */
