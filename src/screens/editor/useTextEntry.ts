@@ -20,6 +20,13 @@ export interface TextEntry {
   text: string;
   problem: TextProblem | null;
   isLoading: boolean;
+  /** Done was pressed while a font was loading. */
+  isFinishing?: boolean;
+}
+
+/** With such a problem the typed text is not in the document, and finishing would lose it. */
+function isBlocking(problem?: TextProblem | null): boolean {
+  return !!problem && problem.kind !== 'missingCharacters';
 }
 
 function createEntry(source: TextLayerSource): TextEntry {
@@ -47,16 +54,19 @@ export function useTextEntry(design: OpenDesign, startWithText: boolean) {
   const [entry, setEntry] = useState(() =>
     startWithText ? createEntry(createNewText(design)) : null,
   );
-  // With any other problem the typed text is not in the document, and finishing would lose it.
-  const canFinish = !entry?.problem || entry.problem.kind === 'missingCharacters';
+  const canFinish = !isBlocking(entry?.problem);
 
   async function changeText(text: string): Promise<void> {
     if (entry) {
-      setEntry({ ...entry, text, isLoading: true });
+      setEntry({ ...entry, text, isLoading: true, isFinishing: false });
       const problem = await dispatch(setLayerText(entry.source, text, entry.groupKey));
-      setEntry(current =>
-        current?.text === text ? { ...current, problem, isLoading: false } : current,
-      );
+      setEntry(current => {
+        if (current?.text !== text) {
+          return current;
+        }
+        const isFinished = current.isFinishing && !isBlocking(problem);
+        return isFinished ? null : { ...current, problem, isLoading: false };
+      });
     }
   }
 
@@ -71,8 +81,8 @@ export function useTextEntry(design: OpenDesign, startWithText: boolean) {
       }
     },
     finishEntry() {
-      if (canFinish && !entry?.isLoading) {
-        setEntry(null);
+      if (canFinish) {
+        setEntry(current => (current?.isLoading ? { ...current, isFinishing: true } : null));
       }
     },
     cancelEntry() {

@@ -60,7 +60,7 @@ export function CropStage({ layer, canvas }: { layer: ImageLayer; canvas: Size }
     <View style={styles.stage}>
       <View aria-hidden style={[styles.photo, { left: box.x, top: box.y }]}>
         <LayerThumbnail
-          layer={{ ...layer, crop: FULL_CROP, shape: 'none', scale: 1, effectId: null }}
+          layer={{ ...layer, crop: FULL_CROP, shape: 'none', effectId: null }}
           width={box.w}
           height={box.h}
         />

@@ -35,7 +35,7 @@ export function EffectsPanel({ layer, shirtHex }: { layer: ImageLayer; shirtHex:
           <LayerThumbnail
             {...THUMBNAIL_SIZE}
             fit="cover"
-            layer={{ ...layer, effectId, shape: 'none', scale: 1 }}
+            layer={{ ...layer, effectId, shape: 'none' }}
           />
         )}
         onChange={effectId => dispatch(changeLayer(layer.id, { effectId }))}

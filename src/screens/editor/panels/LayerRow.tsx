@@ -62,7 +62,7 @@ export function LayerRow(props: LayerRowProps) {
             </View>
           ) : (
             <LayerThumbnail
-              layer={{ ...layer, shape: 'none', scale: 1 }}
+              layer={{ ...layer, shape: 'none' }}
               fit="cover"
               width={PICTURE_SIZE}
               height={PICTURE_SIZE}
