@@ -1,7 +1,8 @@
 """A local OpenID provider that stands in for both Google and Apple."""
 
 import warnings
-from contextlib import AbstractContextManager
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 # The package imports a deprecated Authlib module.
 with warnings.catch_warnings(record=True):
@@ -10,5 +11,7 @@ with warnings.catch_warnings(record=True):
 DEMO_IDENTITY = User(sub="sam", claims={"email": "sam@example.com", "name": "Sam Okafor"})
 
 
-def run_openid_server(port: int) -> AbstractContextManager[object]:
-    return run_server_in_thread(port, require_nonce=True, user_claims=[DEMO_IDENTITY])
+@contextmanager
+def run_openid_server(port: int) -> Iterator[None]:
+    with run_server_in_thread(port, require_nonce=True, user_claims=[DEMO_IDENTITY]):
+        yield

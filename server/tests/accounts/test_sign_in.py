@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select, update
 
 from inkloom.accounts.models import User
+from inkloom.accounts.sessions import load_signing_key
 
 CREDENTIALS = {"email": "ana@example.com", "password": "correct horse"}
 
@@ -110,7 +111,7 @@ async def test_sign_out_keeps_the_session_of_another_phone(guest_client, create_
 
 
 async def test_expired_token_is_refused(owner_client, create_client, settings):
-    key = settings.secret_key.get_secret_value()
+    key = load_signing_key(settings)
     claims = jwt.decode(owner_client.token, key, ["HS256"])
     claims["exp"] = datetime.now(UTC) - timedelta(seconds=1)
     client = await create_client(jwt.encode(claims, key))

@@ -51,7 +51,7 @@ def get_client_options(settings: Settings, provider: str) -> dict[str, Any]:
             "iat": now,
             "exp": now + APPLE_SECRET_LIFETIME,
         }
-        key = settings.apple_private_key.get_secret_value()
+        key = jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256")
         return {
             "client_id": settings.apple_client_id,
             "client_secret": jwt.encode(claims, key, "ES256", {"kid": settings.apple_key_id}),

@@ -15,6 +15,10 @@ from inkloom.settings import Settings
 JWT_ALGORITHM = "HS256"
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def create_session_error() -> UnauthorizedError:
     return UnauthorizedError("session_expired", "Your session has ended. Sign in again.")
 
@@ -26,13 +30,13 @@ async def create_session(session: AsyncSession, settings: Settings, user: User) 
     expires_at = datetime.now(UTC) + settings.session_lifetime
     session.add(UserSession(id=session_id, user_id=user.id, expires_at=expires_at))
     claims = {"sub": str(user.id), "jti": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
     return SessionGrant(token=token, user=Account.model_validate(user))
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(settings), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise create_session_error() from error
     return UUID(claims["jti"])
