@@ -4,7 +4,8 @@ from fastapi import APIRouter
 
 from inkloom.accounts.dependencies import CurrentUser
 from inkloom.accounts.models import IS_USER_ACTIVE
-from inkloom.dependencies import DatabaseSession
+from inkloom.accounts.rate_limits import enforce_rate_limit
+from inkloom.dependencies import AppResources, DatabaseSession
 from inkloom.moderation import service
 from inkloom.moderation.models import Block
 from inkloom.moderation.schemas import ReportInput, ReportReceipt
@@ -39,6 +40,7 @@ async def unblock_user(user_id: UUID, user: CurrentUser, session: DatabaseSessio
 
 @router.post("/reports", status_code=201)
 async def create_report(
-    request: ReportInput, user: CurrentUser, session: DatabaseSession
+    request: ReportInput, user: CurrentUser, session: DatabaseSession, resources: AppResources
 ) -> ReportReceipt:
+    await enforce_rate_limit(session, resources.settings, "reports_per_user", str(user.id))
     return ReportReceipt(id=await service.create_report(session, user.id, request))

@@ -32,8 +32,9 @@ async def load_feed_page(
 ) -> DesignPage:
     position = decode_cursor(cursor, FeedCursor) if cursor else FEED_START
     following_count = viewer.following_count if viewer else 0
+    starts_with_followed = position.is_followed if cursor else following_count > 0
     result = await session.execute(
-        build_feed_query(limit + 1, position.is_followed and following_count > 0),
+        build_feed_query(limit + 1, starts_with_followed),
         {
             "viewer_id": viewer.id if viewer else None,
             "following_count": following_count,

@@ -61,7 +61,7 @@ async def load_user_page(
     limit: int,
 ) -> UserPage:
     """List the users in `listed_id_column` of the matching follows or blocks, newest first."""
-    relation = listed_id_column.entity.class_
+    relation = listed_id_column.parent.class_
     viewer_follow = aliased(Follow)
     is_followed = exists().where(
         viewer_follow.follower_id == viewer_id, viewer_follow.followee_id == User.id

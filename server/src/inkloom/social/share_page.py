@@ -57,7 +57,7 @@ async def get_share_page(
         product=f"{brand.name} {style.name} · {color.name}",
         price=format_base_price(style) if brand.active and style.active and color.active else None,
         # Messengers cache by URL, so the query changes with each edit.
-        image_url=f"{design.share_url}/preview.jpg?v={design.updated_at.timestamp():.0f}",
+        image_url=f"{design.share_url}/preview.jpg?v={design.updated_at.timestamp()}",
         image_size=LINK_IMAGE_SIZE,
     )
 

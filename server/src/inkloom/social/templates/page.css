@@ -18,7 +18,6 @@ main { display: grid; flex: 1; align-content: start; gap: 20px; }
 footer { padding: 32px 0 24px; font-size: 12px; line-height: 16px; text-align: center; }
 h1, strong { color: #1d1f23; font-weight: 600; }
 h1 { margin-bottom: 4px; font-size: 24px; line-height: 1.2; letter-spacing: -0.02em; }
-a { color: #1465b4; }
 
 .button {
   padding: 16px 32px;
