@@ -1,20 +1,11 @@
 import { designApi } from './designApi';
 import type { DesignPage, ListDesignsApiArg, UserPage } from './generatedApi';
+import { getPageRequest, infiniteQueryOptions } from './paging';
 
 export type FollowListKind = 'followers' | 'following';
 type DesignFilter = Omit<ListDesignsApiArg, 'cursor' | 'limit'>;
 
-/** RTK Query reads a null page parameter as "no more pages", so the first cursor is empty. */
-const infiniteQueryOptions = {
-  initialPageParam: '',
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
-
 const BLOCK_TAGS = ['Design', 'DesignList', 'Feed', 'User', 'UserList'] as const;
-
-function getPageRequest(url: string, cursor: string, filter?: DesignFilter) {
-  return { url, params: { ...filter, cursor: cursor || undefined } };
-}
 
 export const socialApi = designApi
   .enhanceEndpoints({

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useIsOwnAccount } from '../../hooks/useIsOwnAccount';
+import type { DesignSummary } from '../../services/api/generatedApi';
+import { colors, spacing } from '../../theme/tokens';
+import { StaleBanner } from '../feed/StaleBanner';
+import { SafetyMenu } from '../moderation/SafetyMenu';
+import { AuthorRow } from './AuthorRow';
+import { DesignActions } from './DesignActions';
+import { OrderBar } from './OrderBar';
+import { OwnerMenu, type OwnerOverlay } from './OwnerMenu';
+import { PhotoCredits } from './PhotoCredits';
+import { RemixList } from './RemixList';
+import { RemixSourceRow } from './RemixSourceRow';
+import { SidePager } from './SidePager';
+import type { DesignResult } from './useDesign';
+import { useDesignEditor } from './useDesignEditor';
+import { useProduct } from './useProduct';
+
+interface DesignDetailContentProps {
+  design: DesignSummary;
+  query: DesignResult['query'];
+}
+
+export function DesignDetailContent({ design, query }: DesignDetailContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useIsOwnAccount(design.ownerId);
+  const product = useProduct(design);
+  const editor = useDesignEditor(design.id);
+  const [sideName, setSideName] = useState(design.coverSide);
+  const [overlay, setOverlay] = useState<OwnerOverlay>(null);
+  const detail = query.currentData;
+  const openZoom = () => navigation.navigate('DesignZoom', { designId: design.id, sideName });
+
+  return (
+    <>
+      <StaleBanner message={t('design.stale')} query={query} />
+      <View style={styles.body}>
+        <View style={styles.headerButtons}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            testID="header-button-back"
+            onPress={() => navigation.goBack()}
+            style={styles.backButton}
+          />
+          <IconButton icon={ZoomIn} label={t('design.zoom.open')} onPress={openZoom} />
+          <IconButton
+            icon={Ellipsis}
+            label={t('moderation.menu.open')}
+            testID="design-button-menu"
+            onPress={() => setOverlay('menu')}
+          />
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>
+          <SidePager
+            design={design}
+            sideName={sideName}
+            onSideChange={setSideName}
+            onPreviewPress={openZoom}
+          />
+          <View>
+            <Text role="heading" variant="title">
+              {design.title}
+            </Text>
+            {product && (
+              <Text variant="small" color={colors.hint}>
+                {product.name}
+              </Text>
+            )}
+          </View>
+          <AuthorRow design={design} onVisibilityPress={() => setOverlay('visibility')} />
+          <DesignActions design={design} sideName={sideName} editor={editor} />
+          {detail?.remixOfId ? <RemixSourceRow source={detail.remixSource} /> : null}
+          <RemixList designId={design.id} />
+          {detail && <PhotoCredits credits={detail.photoCredits} />}
+        </ScrollView>
+      </View>
+      <OrderBar designId={design.id} product={product} />
+      {isOwner ? (
+        <OwnerMenu
+          design={design}
+          overlay={overlay}
+          onOverlayChange={setOverlay}
+          onEdit={editor.openOriginal}
+        />
+      ) : (
+        <SafetyMenu
+          visible={overlay === 'menu'}
+          user={design.owner}
+          design={design}
+          onClose={() => setOverlay(null)}
+          onBlocked={() => navigation.goBack()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  headerButtons: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.xl,
+    right: spacing.xl,
+    zIndex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  backButton: { marginRight: 'auto' },
+});
