@@ -25,7 +25,7 @@ echo "Codegen succeeded"
 for platform in ios android; do
   bundle=$output_directory/$platform.js
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
-    --bundle-output "$bundle" --sourcemap-output "$bundle.map" --sourcemap-sources-root "$PWD" \
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" \
     --assets-dest "$output_directory/$platform" "$@" >/dev/null
   node tooling/phone/checkBundleSources.js "$bundle.map"
   "$hermesc" -O -w -emit-binary -out "$output_directory/$platform.hbc" "$bundle"

@@ -1,5 +1,6 @@
-// Fails if a source map, with paths relative to the repository, lists development code.
+// Fails if a bundle's source map lists development code. Run it from the repository root.
 const { readFileSync } = require('node:fs');
+const { relative } = require('node:path');
 
 const DEVELOPMENT_PATTERNS = [
   /^(dev|e2e|tooling|src\/testing)\//,
@@ -8,13 +9,14 @@ const DEVELOPMENT_PATTERNS = [
 ];
 
 const sourceMapPath = process.argv[2];
-const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+const sources = sourceMap.sources.map(source => relative('.', source));
 const developmentSources = sources.filter(source =>
   DEVELOPMENT_PATTERNS.some(pattern => pattern.test(source)),
 );
 
 if (!sources.includes('index.js')) {
-  console.error(`The sources of ${sourceMapPath} must be relative to the repository`);
+  console.error(`${sourceMapPath} does not list the index.js of ${process.cwd()}`);
   process.exit(1);
 }
 if (developmentSources.length > 0) {

@@ -1,14 +1,14 @@
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 const directory = mkdtempSync(join(tmpdir(), 'inkloom-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function checkSources(sources) {
   const sourceMapPath = join(directory, 'bundle.map');
-  writeFileSync(sourceMapPath, JSON.stringify({ sources }));
+  writeFileSync(sourceMapPath, JSON.stringify({ sources: sources.map(path => resolve(path)) }));
   return spawnSync(process.execPath, [require.resolve('../checkBundleSources'), sourceMapPath]);
 }
 
@@ -24,6 +24,6 @@ test.each([
   expect(checkSources(['index.js', source]).status).toBe(1);
 });
 
-test('a source map with absolute paths fails', () => {
+test('a source map of another directory fails', () => {
   expect(checkSources(['/app/index.js', '/app/dev/device/files.ts']).status).toBe(1);
 });
