@@ -8,6 +8,7 @@ import { Text } from './Text';
 interface DialogActionsProps {
   confirmLabel: string;
   cancelLabel?: string;
+  cancelDisabled?: boolean;
   destructive?: boolean;
   loading?: boolean;
   onConfirm: () => void;
@@ -39,6 +40,7 @@ export function ConfirmDialog({ visible, title, message, ...actions }: ConfirmDi
 export function DialogActions({
   confirmLabel,
   cancelLabel,
+  cancelDisabled,
   destructive,
   loading,
   onConfirm,
@@ -51,6 +53,7 @@ export function DialogActions({
         size="small"
         variant="outline"
         label={cancelLabel ?? t('common.cancel')}
+        disabled={cancelDisabled}
         testID="dialog-button-cancel"
         onPress={onClose}
         style={styles.action}

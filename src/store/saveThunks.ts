@@ -36,6 +36,8 @@ interface SaveOptions {
 /** Saves `draft` as a design and deletes it. After a failure it keeps its finished uploads. */
 export function saveDraft(draft: Draft, options: SaveOptions): AppThunk<Promise<SaveResult>> {
   return async (dispatch, getState) => {
+    // This also stores an untouched template, which the user has now asked to keep.
+    dispatch(updateDraft(draft.id, { details: draft.details }));
     if (!selectIsOnline(getState())) {
       throw createOfflineError();
     }

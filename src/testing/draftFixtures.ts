@@ -69,9 +69,9 @@ const CATALOGUE = {
   templates: [TEMPLATE],
 };
 
-/** The fake services and storage answer within one turn of the event loop. */
+/** Requires fake timers, which also keep the API cache's timers from outliving a test. */
 export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 export async function signIn(store, accountId = 'ana') {

@@ -34,6 +34,7 @@ export function SaveDialog({ visible, onClose }: { visible: boolean; onClose: ()
           draft={draft}
           progress={progress}
           error={error}
+          isCancellable={isCancellable}
           onSubmit={startSave}
           onClose={closeDialog}
         />

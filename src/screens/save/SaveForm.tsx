@@ -30,11 +30,19 @@ const detailsSchema = z.object({
 
 interface SaveFormProps extends SaveState {
   draft: Draft;
+  isCancellable: boolean;
   onSubmit: (details: DesignDetails) => void;
   onClose: () => void;
 }
 
-export function SaveForm({ draft, progress, error, onSubmit, onClose }: SaveFormProps) {
+export function SaveForm({
+  draft,
+  progress,
+  error,
+  isCancellable,
+  onSubmit,
+  onClose,
+}: SaveFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { control, handleSubmit, subscribe } = useForm<DesignDetails>({
@@ -92,6 +100,7 @@ export function SaveForm({ draft, progress, error, onSubmit, onClose }: SaveForm
       <DialogActions
         confirmLabel={t(error ? 'common.tryAgain' : 'save.save')}
         loading={isSaving}
+        cancelDisabled={!isCancellable}
         onConfirm={() => void submitForm()}
         onClose={onClose}
       />

@@ -17,6 +17,8 @@ import { endSession } from '../sessionThunks';
 /** The original and the editor-size copy. */
 const FILES_PER_PHOTO = 2;
 
+jest.useFakeTimers();
+
 let services;
 let store;
 

@@ -24,6 +24,8 @@ import { expireSession } from '../sessionSlice';
 import { endSession } from '../sessionThunks';
 import { selectToast } from '../toastSlice';
 
+jest.useFakeTimers();
+
 let services;
 let store;
 

@@ -19,6 +19,8 @@ import { saveDraft } from '../saveThunks';
 
 const NETWORK_ERROR = new AxiosError('Network Error');
 
+jest.useFakeTimers();
+
 let services;
 let store;
 let server;
@@ -91,7 +93,7 @@ test('progress covers all the photos', async () => {
 });
 
 test("an offline save says You're offline and keeps the draft", async () => {
-  await addPhoto(store, services);
+  store.dispatch(openTemplateDraft(TEMPLATE));
   store.dispatch(setOnline(false));
 
   await expect(saveOpenDraft()).rejects.toMatchObject({ message: "You're offline" });
