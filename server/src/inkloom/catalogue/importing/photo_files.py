@@ -56,7 +56,7 @@ def is_normalized(content: bytes) -> bool:
 
 
 def normalize_image(image: Image.Image) -> Image.Image:
-    return downscale_image(convert_to_srgb(image.copy()), MAX_LONG_SIDE)
+    return downscale_image(convert_to_srgb(image), MAX_LONG_SIDE)
 
 
 def encode_photo(image: Image.Image, quality: int) -> EncodedImage:
