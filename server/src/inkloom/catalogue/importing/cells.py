@@ -1,6 +1,7 @@
 """Types of CSV cells, in the spellings that spreadsheets write."""
 
 import re
+import unicodedata
 from typing import Annotated
 
 from babel.numbers import is_currency
@@ -8,6 +9,11 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 MAX_WHOLE_NUMBER = 10_000_000
 MAX_LENGTH_CM = 200
+
+
+def normalize_label(text: str) -> str:
+    """Return the letters and digits of a column or category name, for comparison."""
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text).casefold()) or text
 
 
 def normalize_decimal(text: str) -> str:

@@ -2,12 +2,18 @@
 
 from collections.abc import Iterator
 from pathlib import Path
+from typing import Annotated, get_args
 
 from pydantic import Field
 
 from inkloom.catalogue.importing.cells import NumberList, WholeNumber
 from inkloom.catalogue.importing.problems import Location, raise_problems, read_source_file
-from inkloom.catalogue.importing.rows import EntryRow, EntryValues, find_unknown_references
+from inkloom.catalogue.importing.rows import (
+    CategorizedRow,
+    EntryRow,
+    EntryValues,
+    find_unknown_references,
+)
 from inkloom.catalogue.importing.tables import read_table
 from inkloom.catalogue.models import COMMON_SHADER_ID, CUTOUT_SHADER_ID, FABRIC_SHADER_ID
 from inkloom.media.images import EDITOR_LONG_SIDE
@@ -18,14 +24,18 @@ from inkloom.schemas import Identifier
 REQUIRED_SHADER_IDS = (COMMON_SHADER_ID, CUTOUT_SHADER_ID, FABRIC_SHADER_ID)
 
 
+def normalize_kind(text: str) -> str:
+    kinds: dict[str, str] = {normalize_label(kind): kind for kind in get_args(EffectKind)}
+    return kinds.get(normalize_label(text), text)
+
+
 class ShaderRow(EntryRow):
     sample_size: WholeNumber | None = Field(None, ge=1, le=EDITOR_LONG_SIDE)
 
 
-class EffectRow(EntryRow):
+class EffectRow(CategorizedRow):
     name: str
-    category: str
-    kind: EffectKind
+    kind: Annotated[EffectKind, BeforeValidator(normalize_kind)]
     shader_id: Identifier | None = None
     params: NumberList = Field(default_factory=list)
 

@@ -10,15 +10,14 @@ from inkloom.catalogue.files import get_file_key
 from inkloom.catalogue.importing.cells import SPACE_SEPARATED
 from inkloom.catalogue.importing.file_store import FileStore
 from inkloom.catalogue.importing.problems import read_source_file
-from inkloom.catalogue.importing.rows import EntryRow, EntryValues
+from inkloom.catalogue.importing.rows import CategorizedRow, EntryValues
 
 FALLBACK_CATEGORY = "fallback"
 WOFF2_SIGNATURE = b"wOF2"
 
 
-class FontRow(EntryRow):
+class FontRow(CategorizedRow):
     family: str
-    category: str
     scripts: Annotated[list[str], SPACE_SEPARATED] = Field(default_factory=list)
     license: str
     file: str

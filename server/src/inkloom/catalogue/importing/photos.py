@@ -14,7 +14,7 @@ from inkloom.catalogue.importing.entries import TableChanges, synchronize_entrie
 from inkloom.catalogue.importing.file_store import FileStore
 from inkloom.catalogue.importing.photo_files import create_photo_files, read_pixel_count
 from inkloom.catalogue.importing.problems import raise_problems
-from inkloom.catalogue.importing.rows import EntryRow, EntryValues
+from inkloom.catalogue.importing.rows import CategorizedRow, EntryValues
 from inkloom.catalogue.models import StockPhoto
 from inkloom.catalogue.queries import list_entries
 from inkloom.errors import InvalidInputError
@@ -41,10 +41,9 @@ def normalize_license(text: str) -> str:
     return re.sub(r"[^A-Z0-9.]+|(?<=CC)(?=BY)", "-", text.upper()) if is_creative_commons else text
 
 
-class PhotoRow(EntryRow):
+class PhotoRow(CategorizedRow):
     file: Annotated[str, AfterValidator(normalize_relative_path)]
     title: str
-    category: str
     tags: Annotated[list[str], BeforeValidator(split_tags)] = Field(default_factory=list)
     author: str
     license: Annotated[str, AfterValidator(normalize_license)]

@@ -1,10 +1,12 @@
 """Base models of CSV rows, and the checks that span rows."""
 
+from collections import Counter
 from collections.abc import Collection, Iterator, Sequence
 from typing import Any
 
 from pydantic import BaseModel, ConfigDict, Field
 
+from inkloom.catalogue.importing.cells import normalize_label
 from inkloom.catalogue.importing.problems import Location
 from inkloom.schemas import Identifier
 
@@ -23,6 +25,19 @@ class Row(BaseModel):
 class EntryRow(Row):
     id: Identifier
     active: bool = True
+
+
+class CategorizedRow(EntryRow):
+    category: str
+
+
+def unify_categories(rows: Sequence[CategorizedRow]) -> None:
+    """Give categories that differ only in case or punctuation their most frequent spelling."""
+    spellings: dict[str, str] = {}
+    for category, _ in Counter(row.category for row in rows).most_common():
+        spellings.setdefault(normalize_label(category), category)
+    for row in rows:
+        row.category = spellings[normalize_label(row.category)]
 
 
 def find_duplicates(rows: Sequence[Row], *fields: str) -> Iterator[str]:

@@ -1,7 +1,6 @@
 """Reads a CSV file, as a person or a spreadsheet saves it, into validated rows."""
 
 import csv
-import re
 from collections.abc import Iterator
 from difflib import get_close_matches
 from io import StringIO
@@ -10,8 +9,15 @@ from typing import TypeVar
 
 from pydantic import ValidationError
 
+from inkloom.catalogue.importing.cells import normalize_label
 from inkloom.catalogue.importing.problems import Location, raise_problems, read_source_file
-from inkloom.catalogue.importing.rows import EntryRow, Row, find_duplicates
+from inkloom.catalogue.importing.rows import (
+    CategorizedRow,
+    EntryRow,
+    Row,
+    find_duplicates,
+    unify_categories,
+)
 from inkloom.schemas import normalize_line
 
 RowT = TypeVar("RowT", bound=Row)
@@ -31,15 +37,11 @@ def read_lines(path: Path) -> list[str]:
         raise location.create_error(None, "not UTF-8; save the file as “CSV UTF-8”") from error
 
 
-def normalize_column_name(name: str) -> str:
-    return re.sub(r"[\W_]", "", name.casefold())
-
-
 def parse_header(line: str, delimiter: str, columns: list[str]) -> list[str]:
     """Return the cells of `line`, with each of `columns` in its own spelling."""
-    columns_by_key = {normalize_column_name(column): column for column in columns}
+    columns_by_key = {normalize_label(column): column for column in columns}
     cells = next(csv.reader([line[:HEADER_SEARCH_LINE_LENGTH]], delimiter=delimiter))
-    return [columns_by_key.get(normalize_column_name(cell), cell.strip()) for cell in cells]
+    return [columns_by_key.get(normalize_label(cell), cell.strip()) for cell in cells]
 
 
 def find_header(lines: list[str], columns: list[str]) -> tuple[int, str, list[str]]:
@@ -110,4 +112,5 @@ def read_table(path: Path, row_type: type[RowT]) -> list[RowT]:
     raise_problems(problems)
     if not rows:
         raise Location(path).create_error(None, "there are no rows below the header")
+    unify_categories([row for row in rows if isinstance(row, CategorizedRow)])
     return rows

@@ -1,0 +1,162 @@
+import pytest
+from PIL import Image
+from sqlalchemy import event
+from sqlalchemy.exc import IntegrityError
+
+from dev.settings import CATALOGUE_DIRECTORY
+from inkloom.catalogue.importing.service import EXTENDED_LIST_PATH, import_photo_pack
+from tests.fixtures.catalogue import read_rows, write_rows
+from tests.fixtures.designs import STYLE_ID, create_image_layer, create_text_layer
+
+MAX_COMPRESSED_BYTES = 100_000
+
+
+@pytest.mark.parametrize(
+    ("collection", "expected_count"),
+    [
+        ("brands", 9),
+        ("styles", 46),
+        ("fonts", 77),
+        ("fallbackFonts", 9),
+        ("effects", 212),
+        ("filters", 8),
+        ("stockPhotos", 85),
+    ],
+)
+async def test_catalogue_has_the_advertised_content(
+    get_catalogue_entries, collection, expected_count
+):
+    assert len(await get_catalogue_entries(collection)) == expected_count
+
+
+async def test_first_style_is_the_default_shirt(get_catalogue_entries):
+    assert next(iter(await get_catalogue_entries("styles"))) == STYLE_ID
+
+
+async def test_catalogue_with_both_photo_packs_is_at_most_100_kb(
+    guest_client, resources, restored_catalogue, tmp_path
+):
+    rows = read_rows(CATALOGUE_DIRECTORY / EXTENDED_LIST_PATH)
+    write_rows(tmp_path / "manifest.csv", rows)
+    for index, row in enumerate(rows):
+        Image.new("RGB", (1000 + index, 1)).save(tmp_path / row["file"])
+    await import_photo_pack(resources, tmp_path)
+
+    response = await guest_client.get("/catalogue", headers={"Accept-Encoding": "gzip"})
+
+    assert len(response.json()["stockPhotos"]) == 361
+    assert response.num_bytes_downloaded <= MAX_COMPRESSED_BYTES
+
+
+async def test_client_without_gzip_gets_plain_json(guest_client):
+    response = await guest_client.get("/catalogue", headers={"Accept-Encoding": "identity"})
+
+    assert "Content-Encoding" not in response.headers
+    assert response.json()["brands"]
+
+
+async def test_unchanged_catalogue_answers_304(guest_client):
+    etag = (await guest_client.get("/catalogue")).headers["ETag"]
+
+    response = await guest_client.get("/catalogue", headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+async def test_unchanged_catalogue_costs_one_query(guest_client, resources):
+    await guest_client.get("/catalogue")
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
+    await guest_client.get("/catalogue")
+    event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 1
+
+
+async def test_sql_change_reaches_a_client_with_the_old_etag(guest_client, execute_catalogue_sql):
+    etag = (await guest_client.get("/catalogue")).headers["ETag"]
+    await execute_catalogue_sql(f"UPDATE styles SET base_price = 1999 WHERE id = '{STYLE_ID}'")
+
+    response = await guest_client.get("/catalogue", headers={"If-None-Match": etag})
+
+    assert response.json()["styles"][0]["basePrice"] == 1999
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "UPDATE styles SET gender = 'unisex'",
+        "UPDATE styles SET base_price = 0",
+        "UPDATE style_colors SET hex = 'red'",
+        "UPDATE filters SET matrix = '{1}'",
+    ],
+)
+async def test_database_rejects_an_invalid_sql_change(execute_catalogue_sql, statement):
+    with pytest.raises(IntegrityError):
+        await execute_catalogue_sql(statement)
+
+
+async def test_deactivated_brand_deactivates_its_styles(
+    execute_catalogue_sql, get_catalogue_entries
+):
+    await execute_catalogue_sql("UPDATE brands SET active = false WHERE id = 'harbour-mill'")
+
+    assert (await get_catalogue_entries("styles"))[STYLE_ID]["active"] is False
+
+
+async def test_templates_on_a_deactivated_style_are_not_offered(
+    execute_catalogue_sql, get_catalogue_entries
+):
+    template = next(iter((await get_catalogue_entries("templates")).values()))
+
+    await execute_catalogue_sql(
+        f"UPDATE styles SET active = false WHERE id = '{template['styleId']}'"
+    )
+
+    assert template["id"] not in await get_catalogue_entries("templates")
+
+
+async def test_templates_with_a_deactivated_photo_are_not_offered(
+    execute_catalogue_sql, get_catalogue_entries
+):
+    await execute_catalogue_sql("UPDATE stock_photos SET active = false")
+
+    templates = (await get_catalogue_entries("templates")).values()
+
+    assert {layer["type"] for item in templates for layer in item["front"]["layers"]} == {"text"}
+
+
+async def test_catalogue_without_a_shirt_is_unavailable(guest_client, execute_catalogue_sql):
+    await execute_catalogue_sql("UPDATE styles SET active = false")
+
+    response = await guest_client.get("/catalogue")
+
+    assert (response.status_code, response.json()["code"]) == (503, "catalogue_empty")
+
+
+async def test_design_with_deactivated_entries_can_be_saved_again(
+    owner_client, create_design, execute_catalogue_sql
+):
+    layers = [create_image_layer(effectId="punch"), create_text_layer()]
+    design = await create_design(owner_client, front={"filterId": "mono", "layers": layers})
+    for table_name in ("styles", "style_colors", "fonts", "effects", "filters", "stock_photos"):
+        await execute_catalogue_sql(f"UPDATE {table_name} SET active = false")
+
+    stored_design = (await owner_client.get(f"/designs/{design['id']}")).json()
+    response = await owner_client.put(f"/designs/{design['id']}", json=stored_design)
+
+    assert response.status_code == 200
+
+
+async def test_deactivated_photo_is_still_served_to_its_designs(
+    guest_client, public_design, execute_catalogue_sql
+):
+    await execute_catalogue_sql("UPDATE stock_photos SET active = false")
+
+    response = await guest_client.get(public_design["front"]["layers"][0]["imageUrl"])
+
+    assert response.status_code == 200
