@@ -32,8 +32,10 @@ def render_mockup_files(garment: Garment, scene: SideScene | None, assets: Asset
 def create_mockup_job(garment: Garment, scene: SideScene | None = None) -> RenderJob:
     """The job's outputs are the full-size mock-up and its thumbnail."""
     scene_keys = list_asset_keys(scene, for_print=False) if scene else set()
+    inputs = [garment.model_dump(exclude={"color_hex", "trim_hex"}), scene]
+    label = f"{garment.color_hex}{garment.trim_hex or ''}".replace("#", "").lower()
     return RenderJob(
-        output_keys=[get_rendered_key([garment, scene], suffix) for suffix in ("", "-thumb")],
+        output_keys=[get_rendered_key(inputs, label), get_rendered_key(inputs, label, "thumb")],
         asset_keys={*garment.maps.model_dump().values(), *scene_keys},
         render=partial(render_mockup_files, garment, scene),
     )

@@ -14,11 +14,6 @@ AVAILABLE_COLORS = (
 )
 
 
-async def is_color_available(session: AsyncSession, color_id: str) -> bool:
-    """Return whether the colour, its style and its brand are all active."""
-    return await session.scalar(AVAILABLE_COLORS.where(StyleColor.id == color_id)) is not None
-
-
 async def list_entries(session: AsyncSession, model: type[EntryT]) -> Sequence[EntryT]:
     """Return every row in display order, deactivated rows included."""
     return (await session.scalars(select(model).order_by(model.position, model.id))).all()

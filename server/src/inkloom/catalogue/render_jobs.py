@@ -23,9 +23,13 @@ class RenderJob:
     render: Callable[[Assets], Sequence[bytes]]
 
 
-def get_rendered_key(inputs: object, suffix: str = "") -> str:
-    """`inputs` is everything that determines the image's pixels."""
-    return f"{RENDERED_PREFIX}/{compute_digest(to_json([RENDERER_VERSION, inputs]))}{suffix}.webp"
+def get_rendered_key(inputs: object, *labels: str) -> str:
+    """`inputs` and `labels` together determine the image's pixels.
+
+    Digests do not compress, so related images share `inputs` and differ in `labels`.
+    """
+    digest = compute_digest(to_json([RENDERER_VERSION, inputs]))
+    return f"{RENDERED_PREFIX}/{'-'.join([digest, *labels])}.webp"
 
 
 async def run_render_job(resources: Resources, job: RenderJob) -> dict[str, bytes]:

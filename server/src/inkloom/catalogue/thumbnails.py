@@ -1,4 +1,5 @@
 from functools import partial
+from pathlib import PurePosixPath
 
 from PIL import ImageOps
 
@@ -18,7 +19,7 @@ def render_photo_thumbnail(photo_key: str, assets: Assets) -> list[bytes]:
 
 def create_photo_thumbnail_job(photo_key: str) -> RenderJob:
     return RenderJob(
-        output_keys=[get_rendered_key([photo_key, PHOTO_THUMBNAIL_SIZE])],
+        output_keys=[get_rendered_key(PHOTO_THUMBNAIL_SIZE, PurePosixPath(photo_key).stem)],
         asset_keys=[photo_key],
         render=partial(render_photo_thumbnail, photo_key),
     )

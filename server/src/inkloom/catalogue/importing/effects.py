@@ -4,9 +4,9 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Annotated, get_args
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
-from inkloom.catalogue.importing.cells import NumberList, WholeNumber
+from inkloom.catalogue.importing.cells import NumberList, WholeNumber, normalize_label
 from inkloom.catalogue.importing.problems import Location, raise_problems, read_source_file
 from inkloom.catalogue.importing.rows import (
     CategorizedRow,

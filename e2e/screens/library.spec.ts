@@ -1,0 +1,76 @@
+import type { Page, Route } from '@playwright/test';
+import { fillField, pressButton } from '../support/app';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { locatePhotoTiles, openLibrary } from '../support/library';
+import { captureScreen } from '../support/screens';
+
+async function waitForThumbnails(page: Page): Promise<void> {
+  await expect(locatePhotoTiles(page).filter({ hasNot: page.locator('img') })).toHaveCount(0);
+}
+
+async function selectOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+test('library and credits', async ({ page, context }) => {
+  const pendingRoutes: Route[] = [];
+  const thumbnailPattern = `${API_URL}/catalogue/rendered/*`;
+  await page.route(thumbnailPattern, route => pendingRoutes.push(route));
+  await openLibrary(page);
+  await captureScreen(page, 'library-loading');
+
+  await page.route(thumbnailPattern, route => route.continue());
+  await Promise.all(pendingRoutes.map(route => route.continue()));
+  await waitForThumbnails(page);
+  await captureScreen(page, 'library');
+
+  await selectOption(page, 'Space');
+  await waitForThumbnails(page);
+  await captureScreen(page, 'library-category');
+
+  await fillField(page, 'Search photos', 'dogs');
+  await expect(page.getByText('No photos found')).toBeVisible();
+  await captureScreen(page, 'library-no-results');
+
+  await pressButton(page, 'Search all photos');
+  await expect(page.getByText('Aitzol Berasategi · CC BY')).toBeVisible();
+  await captureScreen(page, 'library-search');
+
+  await pressButton(page, 'Clear search');
+  await context.setOffline(true);
+  await selectOption(page, 'Art');
+  await locatePhotoTiles(page).first().click();
+  await expect(page.getByText("You're offline. Connect to add this photo.")).toBeVisible();
+  await captureScreen(page, 'library-offline');
+
+  await context.setOffline(false);
+  await pressButton(page, 'Credits');
+  await expect(page.getByText('Clara Peeters')).toBeVisible();
+  await captureScreen(page, 'credits-photos');
+
+  await selectOption(page, 'Fonts');
+  await expect(page.getByText('Alfa Slab One')).toBeVisible();
+  await captureScreen(page, 'credits-fonts');
+
+  await selectOption(page, 'App');
+  await pressButton(page, /^Twemoji/);
+  await expect(page.getByRole('link', { name: 'Read the licence' })).toBeVisible();
+  await captureScreen(page, 'credits-detail');
+});
+
+test('first launch', async ({ page }) => {
+  const firstRequest = new Promise<Route>(resolve => {
+    void page.route(`${API_URL}/catalogue`, resolve, { times: 1 });
+  });
+  await page.goto('/');
+  await expect(page.getByText('Getting the shirts ready…')).toBeVisible();
+  await captureScreen(page, 'first-launch-loading');
+
+  await (await firstRequest).abort();
+  await expect(page.getByText("We couldn't load the shirts")).toBeVisible();
+  await captureScreen(page, 'first-launch-error');
+
+  await pressButton(page, 'Try again');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

@@ -1,0 +1,28 @@
+import '../../../translations/i18n';
+import { createCatalogue, createFont } from '../../../testing/catalogueFixtures';
+import { listCredits } from '../credits';
+import { formatLicense, getLicenseUrl } from '../licenses';
+
+test('font credits include the text fallbacks, in alphabetical order', () => {
+  const catalogue = createCatalogue({
+    fonts: [createFont('rye'), createFont('anton')],
+    fallbackFonts: [createFont('heebo', { scripts: ['Hebrew'] })],
+  });
+
+  expect(listCredits(catalogue, 'fonts').map(({ id }) => id)).toEqual(['anton', 'heebo', 'rye']);
+});
+
+test.each([
+  ['CC-BY-4.0', 'CC BY 4.0'],
+  ['public-domain', 'Public domain'],
+  ['Royalty-free', 'Royalty-free'],
+])('the licence %s is shown as %s', (license, expected) => {
+  expect(formatLicense(license)).toBe(expected);
+});
+
+test.each([
+  ['CC-BY-4.0', 'https://spdx.org/licenses/CC-BY-4.0.html'],
+  ['public-domain', null],
+])('the licence %s links to %s', (license, expected) => {
+  expect(getLicenseUrl(license)).toBe(expected);
+});
