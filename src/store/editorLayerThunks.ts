@@ -54,15 +54,20 @@ export function checkLayerCapacity(): AppThunk<boolean> {
   };
 }
 
-/** Adds `layer` in front on the visible side and selects it. */
-export function addLayer(layer: Layer, groupKey?: string): AppThunk<boolean> {
+/** Adds `layer` to the visible side, at `index` from the back or else in front, and selects it. */
+export function addLayer(
+  layer: Layer,
+  groupKey?: string,
+  index = MAX_LAYER_COUNT,
+): AppThunk<boolean> {
   return (dispatch, getState) => {
     const design = selectOpenDesign(getState());
     if (!design || !dispatch(checkLayerCapacity())) {
       return false;
     }
-    const layers = numberLayers([...sortLayers(design.side.layers), layer]);
-    dispatch(editSide(design.sideName, () => ({ layers }), groupKey));
+    const layers = sortLayers(design.side.layers);
+    layers.splice(index, 0, layer);
+    dispatch(editSide(design.sideName, () => ({ layers: numberLayers(layers) }), groupKey));
     dispatch(setSelectedLayer(layer.id));
     return true;
   };

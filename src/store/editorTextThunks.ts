@@ -77,7 +77,7 @@ export function setLayerText(
     if (layer.glyphs.length === 0) {
       dispatch(deleteLayer(layer.id, groupKey));
     } else {
-      dispatch(match ? replaceLayer(layer, groupKey) : addLayer(layer, groupKey));
+      dispatch(match ? replaceLayer(layer, groupKey) : addLayer(layer, groupKey, source.z));
     }
     const characters = listMissingCharacters(typed, fonts);
     return characters.length > 0 ? { kind: 'missingCharacters', characters } : null;

@@ -33,6 +33,11 @@ const FALLBACKS: [pattern: RegExp, fontId: string][] = [
 
 export type TextSource = Pick<TextLayer, 'text' | 'fontId'>;
 
+export interface FontMatch {
+  fontId: string;
+  font: FontFace;
+}
+
 export function listCodePoints(text: string): number[] {
   return Array.from(text, character => character.codePointAt(0) ?? 0);
 }
@@ -57,12 +62,7 @@ function hasGrapheme(font: FontFace, grapheme: string): boolean {
   return codePoints.every(codePoint => font.hasGlyphForCodePoint(codePoint));
 }
 
-/** Returns the font that draws `grapheme`, or null if none of `fonts` has it. */
-export function findGraphemeFont(
-  grapheme: string,
-  source: TextSource,
-  fonts: FontSet,
-): { fontId: string; font: FontFace } | null {
+function findGraphemeFont(grapheme: string, source: TextSource, fonts: FontSet): FontMatch | null {
   for (const fontId of listCandidateFontIds(grapheme, source)) {
     const font = fonts.get(fontId);
     if (font && hasGrapheme(font, grapheme)) {
@@ -70,6 +70,15 @@ export function findGraphemeFont(
     }
   }
   return null;
+}
+
+/** Maps each grapheme of the text to the font that draws it, or to null if no font has it. */
+export function matchGraphemeFonts(
+  source: TextSource,
+  fonts: FontSet,
+): Map<string, FontMatch | null> {
+  const graphemes = [...new Set(splitGraphemes(source.text))];
+  return new Map(graphemes.map(grapheme => [grapheme, findGraphemeFont(grapheme, source, fonts)]));
 }
 
 /** Loads the font of `source` and only those fallbacks that its text needs. */
@@ -89,6 +98,6 @@ export async function loadTextFonts(source: TextSource, loadFont: LoadFont): Pro
 
 /** Lists the graphemes that no font has. Layout leaves them out. */
 export function listMissingCharacters(source: TextSource, fonts: FontSet): string[] {
-  const graphemes = [...new Set(splitGraphemes(source.text))];
-  return graphemes.filter(grapheme => !findGraphemeFont(grapheme, source, fonts));
+  const matches = [...matchGraphemeFonts(source, fonts)];
+  return matches.filter(([, match]) => !match).map(([grapheme]) => grapheme);
 }

@@ -2,6 +2,7 @@ import type { TextLayer } from '../../services/api/generatedApi';
 import type { Bounds } from '../geometry';
 import { rotatePoint, roundTo, toDegrees, toRadians, type Point } from '../math';
 import { getGlyphPath, type FontSet } from './fontFace';
+import { matchGraphemeFonts } from './fontFallback';
 import { getParagraphDirection, shapeLine, type ShapedGlyph, type ShapedLine } from './shapeLine';
 import { wrapParagraph } from './wrapParagraph';
 
@@ -41,8 +42,10 @@ function shapeLines(
   maxWidth: number,
   cache: ShapingCache,
 ): ShapedLine[] {
+  const { letterSpacing } = properties;
+  const graphemeFonts = matchGraphemeFonts(properties, fonts);
   return properties.text.split('\n').flatMap(paragraph => {
-    const context = { ...properties, fonts, direction: getParagraphDirection(paragraph) };
+    const context = { graphemeFonts, letterSpacing, direction: getParagraphDirection(paragraph) };
     function shapeText(text: string): ShapedLine {
       const key = context.direction + text;
       const line = cache.get(key) ?? shapeLine(text, context);
@@ -51,7 +54,7 @@ function shapeLines(
     }
     return wrapParagraph(paragraph, {
       maxWidth: maxWidth / properties.fontSize - 2 * properties.outlineWidth,
-      letterSpacing: properties.letterSpacing,
+      letterSpacing,
       canSplitWords: properties.fontSize <= MAX_WORD_SPLIT_FONT_SIZE,
       measureText: text => shapeText(text).width,
     }).map(shapeText);

@@ -1,23 +1,20 @@
 import createBidi from 'bidi-js';
 import type { GlyphRun } from 'fontkit';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
-import type { TextLayer } from '../../services/api/generatedApi';
 import type { Point } from '../math';
-import { listGlyphParts, type FontFace, type FontSet, type GlyphPart } from './fontFace';
-import {
-  ARABIC,
-  DEVANAGARI,
-  EMOJI_FONT_ID,
-  findGraphemeFont,
-  listCodePoints,
-} from './fontFallback';
+import { listGlyphParts, type FontFace, type GlyphPart } from './fontFace';
+import { ARABIC, DEVANAGARI, EMOJI_FONT_ID, listCodePoints, type FontMatch } from './fontFallback';
+
+const MAX_CACHED_RUN_COUNT = 400;
 
 const bidi = createBidi();
+const runCaches = new WeakMap<FontFace, Map<string, Cluster[]>>();
 
-export type Direction = 'ltr' | 'rtl';
+type Direction = 'ltr' | 'rtl';
 
-export interface ShapingContext extends Pick<TextLayer, 'text' | 'fontId' | 'letterSpacing'> {
-  fonts: FontSet;
+interface ShapingContext {
+  graphemeFonts: ReadonlyMap<string, FontMatch | null>;
+  letterSpacing: number;
   /** The direction of the paragraph that the line belongs to. */
   direction: Direction;
 }
@@ -29,7 +26,7 @@ export interface ShapedGlyph extends GlyphPart, Point {
 }
 
 /** A base glyph with its marks, or the parts of an emoji: spaced and rotated as one. */
-export interface Cluster {
+interface Cluster {
   glyphs: ShapedGlyph[];
   advance: number;
 }
@@ -41,12 +38,10 @@ export interface ShapedLine {
 }
 
 /** Consecutive characters with one font and one bidi level. */
-interface Run {
+interface Run extends FontMatch {
   text: string;
   startIndex: number;
   level: number;
-  fontId: string;
-  font: FontFace;
 }
 
 export function getParagraphDirection(paragraph: string): Direction {
@@ -58,7 +53,7 @@ function splitRuns(line: string, context: ShapingContext): Run[] {
   const embedding = bidi.getEmbeddingLevels(line, context.direction);
   const runs: Run[] = [];
   for (const { segment, index } of graphemeSegments(line)) {
-    const match = findGraphemeFont(segment, context, context.fonts);
+    const match = context.graphemeFonts.get(segment);
     if (!match) {
       continue;
     }
@@ -71,6 +66,9 @@ function splitRuns(line: string, context: ShapingContext): Run[] {
     } else {
       runs.push({ ...match, text, level, startIndex: index });
     }
+  }
+  if (runs.every(run => run.level === 0)) {
+    return runs;
   }
   const visualOrder = bidi.getReorderedIndices(line, embedding);
   const getVisualIndex = (run: Run) => visualOrder.indexOf(run.startIndex);
@@ -116,13 +114,26 @@ function shapeRun(run: Run, letterSpacing: number): Cluster[] {
   return isRtl ? clusters.reverse() : clusters;
 }
 
+/** Typing and sliders lay the same words out many times, and shaping is most of the cost. */
+function shapeCachedRun(run: Run, letterSpacing: number): Cluster[] {
+  const cache = runCaches.get(run.font) ?? new Map<string, Cluster[]>();
+  runCaches.set(run.font, cache);
+  const key = `${run.level % 2}:${letterSpacing !== 0}:${run.text}`;
+  const clusters = cache.get(key) ?? shapeRun(run, letterSpacing);
+  if (cache.size >= MAX_CACHED_RUN_COUNT) {
+    cache.clear();
+  }
+  cache.set(key, clusters);
+  return clusters;
+}
+
 /** Converts one line of text to positioned clusters. */
 export function shapeLine(line: string, context: ShapingContext): ShapedLine {
   const clusters: ShapedLine['clusters'] = [];
   let width = 0;
   for (const run of splitRuns(line, context)) {
     const isJoined = isJoinedScript(run);
-    shapeRun(run, context.letterSpacing).forEach((cluster, index) => {
+    shapeCachedRun(run, context.letterSpacing).forEach((cluster, index) => {
       const hasGap = clusters.length > 0 && (index === 0 || !isJoined);
       const x = width + (hasGap ? context.letterSpacing : 0);
       clusters.push({ ...cluster, x });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { PrintFinding } from '../../artwork/printCheck';
 import { SIDE_NAMES } from '../../artwork/types';
 import { Notice } from '../../components/Notice';
@@ -10,6 +11,15 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 import { getLayerName } from './layerName';
 import { usePrintFindings } from './usePrintFindings';
+
+const MAX_NAME_LENGTH = 30;
+
+function shortenName(name: string): string {
+  const graphemes = [...splitGraphemes(name)];
+  return graphemes.length > MAX_NAME_LENGTH
+    ? `${graphemes.slice(0, MAX_NAME_LENGTH).join('')}…`
+    : name;
+}
 
 interface PrintCheckListProps {
   /** Called after a finding without an automatic fix has selected its layer in the editor. */
@@ -59,7 +69,7 @@ export function PrintCheckList({ onNavigate }: PrintCheckListProps) {
             characters: finding.characters?.join(' '),
           })}
           message={t('editor.printCheck.layer', {
-            name: getLayerName(finding.layer, catalogue),
+            name: shortenName(getLayerName(finding.layer, catalogue)),
             side: t(`common.side.${finding.sideName}`),
           })}
           action={getAction(finding)}

@@ -37,7 +37,7 @@ function createEntry(source: TextLayerSource): TextEntry {
 function createNewText({ area, color, side }: OpenDesign): TextLayerSource {
   const colorHex = getContrastingInk(color.hex);
   const outlineColorHex = colorHex === DARK_INK ? LIGHT_INK : DARK_INK;
-  const text = { ...createBlankText(area), colorHex, outlineColorHex };
+  const text = { ...createBlankText(area), colorHex, outlineColorHex, z: side.layers.length };
   if (side.layers.length === 0) {
     return text;
   }

@@ -1,5 +1,5 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -70,13 +70,13 @@ export function CropPanel({ layer }: { layer: ImageLayer }) {
       />
       <View style={panelStyles.buttonRow}>
         <TileButton
-          icon={FlipHorizontal2}
+          icon={FlipHorizontal}
           label={t('editor.crop.flipX')}
           onPress={() => applyChanges({ flipX: !layer.flipX })}
           style={panelStyles.cell}
         />
         <TileButton
-          icon={FlipVertical2}
+          icon={FlipVertical}
           label={t('editor.crop.flipY')}
           onPress={() => applyChanges({ flipY: !layer.flipY })}
           style={panelStyles.cell}
