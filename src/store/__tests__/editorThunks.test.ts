@@ -91,7 +91,7 @@ describe('typing', () => {
 
   test.each([
     ['tooLong', 'a'.repeat(201)],
-    ['tooManyGlyphs', '🎂'.repeat(200)],
+    ['tooManyGlyphs', '👪'.repeat(200)],
   ])('text that is %s keeps the previous text', async (kind, text) => {
     const layer = await createText('Hello');
     const { dispatch, getLayers } = createEditorStore([layer]);

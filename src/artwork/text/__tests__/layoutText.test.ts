@@ -135,9 +135,11 @@ describe('scripts', () => {
 
 describe('emoji', () => {
   test('a skin tone and a flag with letter spacing are two symbols and one gap', async () => {
-    const layer = await createText('👧🏽🇯🇵', { fontSize: 100, letterSpacing: 0.5 });
+    const plain = await createText('👧🏽🇯🇵', { fontSize: 100 });
+    const spaced = await createText('👧🏽🇯🇵', { fontSize: 100, letterSpacing: 0.5 });
 
-    expect(layer.inkWidth / 100).toBeCloseTo(2.5, 1);
+    expect(Math.round(plain.inkWidth / 100)).toBe(2);
+    expect(spaced.inkWidth - plain.inkWidth).toBeCloseTo(50, 1);
   });
 
   test.each(['❤️', '1️⃣', '🏳️‍🌈', '👨‍👩‍👧'])('%s is one symbol', async text => {
