@@ -27,6 +27,8 @@ export const browserServices: DeviceServices = {
   playHaptic: kind => console.debug(`Haptic: ${kind}`),
   recordError: error => console.error(error),
   resizeImage,
+  // The preview, like an iPhone, has no back button.
+  interceptBackButton: () => () => {},
   subscribeToNetwork(listener) {
     const controller = new AbortController();
     window.addEventListener('online', () => listener(true), { signal: controller.signal });

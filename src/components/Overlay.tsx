@@ -7,10 +7,11 @@ import {
   type NavigationProp,
   type ParamListBase,
 } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { use, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useBackButton } from '../hooks/useBackButton';
 import { motion } from '../theme/motion';
 import { colors } from '../theme/tokens';
 import { RegisterOverlayContext } from './OverlayHost';
@@ -38,10 +39,7 @@ export function Overlay({
   if (isOpen && !isMounted) {
     setIsMounted(true);
   }
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isMounted) {
@@ -54,12 +52,7 @@ export function Overlay({
     }
     Keyboard.dismiss();
     progress.set(withTiming(1, motion.open));
-    const unregisterOverlay = registerOverlay?.();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => {
-      unregisterOverlay?.();
-      subscription.remove();
-    };
+    return registerOverlay?.();
   }, [isMounted, isOpen, progress, registerOverlay]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));

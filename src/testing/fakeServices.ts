@@ -34,6 +34,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}) {
     // Required here, so that only the tests that draw load Skia.
     createSkiaSurface: (width, height) =>
       require('@shopify/react-native-skia').Skia.Surface.Make(width, height),
+    interceptBackButton: jest.fn(() => () => {}),
     openSystemSettings: jest.fn(),
     playHaptic: jest.fn(),
     recordError: jest.fn(),

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIDE_NAMES } from '../../artwork/types';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useSceneAssets } from '../../hooks/useSceneAssets';
@@ -46,20 +47,7 @@ export function EditorWorkspace({ design, startWithText }: EditorWorkspaceProps)
   const dockHeight = overlay ? restingDockHeight : Math.max(restingDockHeight, raisedDockHeight);
 
   const hasBackAction = useIsFocused() && !overlay && !!(typing.entry ?? selectedLayer);
-  const handleBackPress = useEffectEvent(() => {
-    if (typing.entry) {
-      typing.finishEntry();
-    } else {
-      tools.openLayer(null);
-    }
-    return true;
-  });
-  useEffect(() => {
-    if (hasBackAction) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-      return () => subscription.remove();
-    }
-  }, [hasBackAction]);
+  useBackButton(hasBackAction, typing.entry ? typing.finishEntry : () => tools.openLayer(null));
 
   function pressTool(tool: Tool): void {
     switch (tool) {

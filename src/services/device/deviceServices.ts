@@ -69,6 +69,8 @@ export interface DeviceServices {
   sharing: SharingService;
   signInBrowser: SignInBrowserService;
   createSkiaSurface(width: number, height: number): SkSurface | null;
+  /** Replaces the action of Android back. Returns the function that restores it. */
+  interceptBackButton(listener: () => void): () => void;
   openSystemSettings(): Promise<void>;
   /** Opens the system picker. Returns null if the user cancels. */
   pickAlbumImage(): Promise<AlbumImage | null>;

@@ -8,7 +8,13 @@ import { resizeImage } from './imageResizer';
 import { keychain } from './keychain';
 import { sharing } from './sharing';
 import { signInBrowser } from './signInBrowser';
-import { createSkiaSurface, openSystemSettings, playHaptic, subscribeToNetwork } from './system';
+import {
+  createSkiaSurface,
+  interceptBackButton,
+  openSystemSettings,
+  playHaptic,
+  subscribeToNetwork,
+} from './system';
 
 export const nativeServices: DeviceServices = {
   apiUrl: getApiUrl(),
@@ -18,6 +24,7 @@ export const nativeServices: DeviceServices = {
   sharing,
   signInBrowser,
   createSkiaSurface,
+  interceptBackButton,
   openSystemSettings,
   pickAlbumImage,
   playHaptic,

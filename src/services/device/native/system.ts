@@ -1,6 +1,6 @@
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { Skia, type SkSurface } from '@shopify/react-native-skia';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type { HapticKind } from '../deviceServices';
 
@@ -28,4 +28,12 @@ export function playHaptic(kind: HapticKind): void {
 export function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
   // `isConnected` is also false for a connection of unknown type, on which requests may succeed.
   return NetInfo.addEventListener(state => listener(state.type !== NetInfoStateType.none));
+}
+
+export function interceptBackButton(listener: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
 }
