@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import User
 from inkloom.mail import send_mail
+from inkloom.orders.backoff import get_next_retry_time
 from inkloom.orders.documents import render_document
 from inkloom.orders.models import HAS_PENDING_JOBS, Order, OrderEvent, OrderStatus
 from inkloom.orders.print_files import ensure_print_files
@@ -19,7 +20,6 @@ from inkloom.task_queue import enqueue_task, register_task
 
 logger = logging.getLogger(__name__)
 
-MAX_REQUEUE_DELAY = timedelta(minutes=10)
 MIN_PERMANENT_SMTP_CODE = 500
 MAIL_SUBJECTS: dict[str, str] = {
     OrderStatus.PAID: "Your Inkloom order {number} is confirmed",
@@ -94,21 +94,17 @@ async def process_order_events(resources: Resources, order_id: str) -> None:
 
 @register_task(interval=timedelta(seconds=5))
 async def requeue_order_events(resources: Resources) -> None:
-    """Queue the events from SQL updates, lost messages and failed jobs.
-
-    An event is queued again after half its age, so that an outage fills no queue.
-    """
+    """Queue the events from SQL updates, lost messages and failed jobs."""
     due_ids = (
         select(OrderEvent.id)
         .where(HAS_PENDING_JOBS, OrderEvent.requeue_at <= func.now())
         .with_for_update(skip_locked=True)
     )
-    age = func.now() - OrderEvent.created_at
     async with resources.begin_transaction() as session:
         order_ids = await session.scalars(
             update(OrderEvent)
             .where(OrderEvent.id.in_(due_ids))
-            .values(requeue_at=func.now() + func.least(age * 0.5, MAX_REQUEUE_DELAY))
+            .values(requeue_at=get_next_retry_time(OrderEvent.created_at))
             .returning(OrderEvent.order_id)
         )
         for order_id in set(order_ids):

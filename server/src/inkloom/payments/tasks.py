@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import func, update
 
+from inkloom.orders.backoff import get_next_retry_time
 from inkloom.payments.models import PaymentAttempt
 from inkloom.payments.refunds import refund_charge
 from inkloom.payments.service import record_outcome
@@ -13,7 +14,6 @@ from inkloom.resources import Resources
 from inkloom.task_queue import enqueue_task, register_task
 
 LATE_CHARGE_WINDOW = timedelta(days=1)
-MAX_RECONCILE_DELAY = timedelta(minutes=10)
 
 
 @register_task()
@@ -43,8 +43,6 @@ async def reconcile_attempt(resources: Resources, attempt_id: str) -> None:
 
 @register_task(interval=timedelta(seconds=5))
 async def requeue_unresolved_attempts(resources: Resources) -> None:
-    """Check each due attempt, and again after half its age, so that an outage fills no queue."""
-    age = func.now() - PaymentAttempt.created_at
     can_be_charged_late = (PaymentAttempt.status == "expired") & (
         PaymentAttempt.created_at > func.now() - LATE_CHARGE_WINDOW
     )
@@ -53,7 +51,7 @@ async def requeue_unresolved_attempts(resources: Resources) -> None:
             update(PaymentAttempt)
             .where((PaymentAttempt.status == "pending") | can_be_charged_late)
             .where(PaymentAttempt.reconcile_at <= func.now())
-            .values(reconcile_at=func.now() + func.least(age * 0.5, MAX_RECONCILE_DELAY))
+            .values(reconcile_at=get_next_retry_time(PaymentAttempt.created_at))
             .returning(PaymentAttempt.id)
         )
         for attempt_id in attempt_ids:
