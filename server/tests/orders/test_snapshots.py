@@ -1,7 +1,11 @@
+from datetime import timedelta
+
 import pytest
 
+from dev.payment_gateway import DECLINED_CARD
 from inkloom.catalogue.models import Effect, Filter, Style
 from inkloom.media.tasks import delete_expired_uploads
+from inkloom.orders import tasks
 from tests.fixtures.designs import STYLE_ID, create_image_layer, create_text_layer
 from tests.fixtures.orders import (
     execute_sql,
@@ -95,3 +99,17 @@ async def test_jobs_finish_after_the_buyer_deletes_their_account(
     assert (
         await execute_sql(resources, "SELECT unnest(pending_jobs) FROM order_events")
     ).all() == []
+
+
+async def test_only_the_uncharged_orders_of_a_deleted_account_are_erased(
+    resources, owner_client, buyer_client, public_design, paid_order, monkeypatch
+):
+    monkeypatch.setattr(tasks, "LATE_CHARGE_WINDOW", timedelta(0))
+    await post_payment(buyer_client, await place_order(buyer_client, public_design), DECLINED_CARD)
+    other_users_order = await place_order(owner_client, public_design)
+    await buyer_client.delete("/users/me")
+
+    await tasks.delete_orphaned_orders(resources)
+
+    numbers = await execute_sql(resources, "SELECT number FROM orders ORDER BY number")
+    assert numbers.scalars().all() == [paid_order["number"], other_users_order["number"]]

@@ -5,15 +5,19 @@ from datetime import timedelta
 from uuid import UUID
 
 from aiosmtplib import SMTPRecipientsRefused
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import User
+from inkloom.designs.previews import get_preview_prefix
 from inkloom.mail import send_mail
+from inkloom.media.service import set_upload_references
+from inkloom.media.tasks import schedule_file_deletion
 from inkloom.orders.backoff import get_next_retry_time
 from inkloom.orders.documents import render_document
 from inkloom.orders.models import HAS_PENDING_JOBS, Order, OrderEvent, OrderStatus
 from inkloom.orders.print_files import ensure_print_files
+from inkloom.payments.models import LATE_CHARGE_WINDOW, PaymentAttempt
 from inkloom.payments.refunds import refund_charge
 from inkloom.resources import Resources
 from inkloom.task_queue import enqueue_task, register_task
@@ -109,3 +113,21 @@ async def requeue_order_events(resources: Resources) -> None:
         )
         for order_id in set(order_ids):
             enqueue_task(session, process_order_events, str(order_id))
+
+
+@register_task(interval=timedelta(hours=1))
+async def delete_orphaned_orders(resources: Resources) -> None:
+    """Erase the uncharged orders of deleted accounts, with their addresses and artwork."""
+    query = (
+        select(Order)
+        .join(User)
+        .where(User.deleted_at.is_not(None), Order.updated_at < func.now() - LATE_CHARGE_WINDOW)
+        .where(Order.payment_ref.is_(None), Order.pending_attempt_id.is_(None))
+    )
+    async with resources.begin_transaction() as session:
+        for order in await session.scalars(query):
+            await session.execute(delete(PaymentAttempt).filter_by(order_id=order.id))
+            await session.execute(delete(OrderEvent).filter_by(order_id=order.id))
+            await set_upload_references(session, order.id, [])
+            await schedule_file_deletion(session, [get_preview_prefix(order.preview_version)])
+            await session.delete(order)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -11,6 +11,8 @@ from inkloom.orders.models import Order
 # "expired": the gateway had no record of the attempt. "reversed": it charged an expired attempt
 # later, and that charge was refunded.
 AttemptStatus = Literal["pending", "succeeded", "declined", "expired", "reversed"]
+# How long the gateway is still asked about an expired attempt.
+LATE_CHARGE_WINDOW = timedelta(days=1)
 
 
 class PaymentAttempt(Base):

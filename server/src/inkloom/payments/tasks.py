@@ -7,13 +7,11 @@ from uuid import UUID
 from sqlalchemy import func, update
 
 from inkloom.orders.backoff import get_next_retry_time
-from inkloom.payments.models import PaymentAttempt
+from inkloom.payments.models import LATE_CHARGE_WINDOW, PaymentAttempt
 from inkloom.payments.refunds import refund_charge
 from inkloom.payments.service import record_outcome
 from inkloom.resources import Resources
 from inkloom.task_queue import enqueue_task, register_task
-
-LATE_CHARGE_WINDOW = timedelta(days=1)
 
 
 @register_task()
