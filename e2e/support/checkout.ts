@@ -8,14 +8,13 @@ import type {
   OrderSummary,
 } from '../../src/services/api/generatedApi';
 import type { TestUser } from './api';
-import { fillField, pressButton } from './app';
+import { fillField, openApp, openTab, pressButton } from './app';
 import { DATA_DIRECTORY } from './environment';
 
 export const TEST_CARDS = {
   accepted: '4242 4242 4242 4242',
   declined: '4000 0000 0000 0002',
   timeout: '4000 0000 0000 0119',
-  unreachable: '4000 0000 0000 0127',
 };
 
 const ADDRESS = {
@@ -27,6 +26,25 @@ const ADDRESS = {
   postcode: '97205',
   countryCode: 'US',
 };
+
+export async function openCheckout(
+  page: Page,
+  buyer: TestUser,
+  design: DesignDetail,
+): Promise<void> {
+  await openApp(page, buyer, `/d/${design.id}`);
+  await pressButton(page, /^Order/);
+}
+
+export async function openOrderRow(page: Page, order: OrderSummary): Promise<void> {
+  await pressButton(page, new RegExp(`order ${order.number},`));
+}
+
+export async function openOrder(page: Page, buyer: TestUser, order: OrderSummary): Promise<void> {
+  await openApp(page, buyer);
+  await openTab(page, 'Orders');
+  await openOrderRow(page, order);
+}
 
 export async function chooseSize(page: Page, size: string, quantity = 1): Promise<void> {
   await page.getByRole('radio', { name: size, exact: true }).click();
