@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,8 +6,38 @@ import { useBottomPadding } from '../hooks/useBottomPadding';
 import { colors, radii, spacing } from '../theme/tokens';
 import { Overlay, type OverlayProps } from './Overlay';
 
-/** `label` is the accessible name; `children` draw the visible title. */
-export function Dialog({ label, children, ...props }: OverlayProps & { label: string }) {
+interface DialogProps extends OverlayProps {
+  /** The accessible name; `children` draw the visible title. */
+  label: string;
+}
+
+export function Dialog({ children, ...props }: DialogProps) {
+  return (
+    <DialogPanel {...props}>
+      <DialogBody>{children}</DialogBody>
+    </DialogPanel>
+  );
+}
+
+/** `children` scroll, and `footer` stays visible above the keyboard. */
+export function DialogBody({ children, footer }: { children: ReactNode; footer?: ReactNode }) {
+  return (
+    <>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
+        style={styles.scrollView}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+    </>
+  );
+}
+
+/** A dialog whose `children` render their own `DialogBody`. */
+export function DialogPanel({ label, children, ...props }: DialogProps) {
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomPadding();
   const progress = useSharedValue(0);
@@ -23,14 +54,7 @@ export function Dialog({ label, children, ...props }: OverlayProps & { label: st
           aria-label={label}
           style={[styles.panel, animatedStyle]}
         >
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            style={styles.scrollView}
-          >
-            {children}
-          </ScrollView>
+          {children}
         </Animated.View>
       </View>
     </Overlay>
@@ -55,4 +79,6 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, padding: spacing.xl },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 });

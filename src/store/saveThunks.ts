@@ -12,6 +12,7 @@ import {
 } from '../services/layerImages';
 import { deleteDraft, updateDraft, type Draft } from './draftsSlice';
 import { getDocument } from './draftThunks';
+import { closeDocument, selectDraftId } from './editorSlice';
 import { uploadImage } from './imageThunks';
 import { selectIsOnline } from './networkSlice';
 import type { AppThunk } from './store';
@@ -57,6 +58,9 @@ export function saveDraft(draft: Draft, options: SaveOptions): AppThunk<Promise<
       ]),
     );
     dispatch(deleteDraft(draft.id));
+    if (selectDraftId(getState()) === draft.id) {
+      dispatch(closeDocument());
+    }
     return {
       design,
       hasReducedImage: sumImageWidths(getDocument(design)) < sumImageWidths(draft.document),

@@ -1,6 +1,6 @@
 import '../translations/i18n';
 import { AxiosError } from 'axios';
-import { createDocument, createImageLayer } from '../artwork/layerFactory';
+import { createDocument } from '../artwork/layerFactory';
 import { prepareImage } from '../services/imagePreparation';
 import { setCatalogue } from '../store/catalogueSlice';
 import { selectOpenDraft } from '../store/draftsSlice';
@@ -8,13 +8,12 @@ import { addImageLayer } from '../store/editorThunks';
 import { importImage } from '../store/imageThunks';
 import { openAccount } from '../store/sessionSlice';
 import { createStore } from '../store/store';
+import { createCatalogue } from './catalogueFixtures';
 import { createImageBytes, writeTemporaryFile } from './fakeImages';
-
-const AREA = { x: 400, y: 300, w: 400, h: 530 };
-const IMAGE_SIZE = { imageWidth: 3000, imageHeight: 2000 };
+import { AREA, createPhoto } from './layers';
 
 function createImageDocument(image) {
-  const layers = [createImageLayer({ ...image, ...IMAGE_SIZE }, AREA)];
+  const layers = [createPhoto(image)];
   return { ...createDocument('tee', 'white'), front: { filterId: null, layers } };
 }
 
@@ -39,8 +38,7 @@ export function createSavedDesign(signature = 'valid') {
   };
 }
 
-const CATALOGUE = {
-  brands: [],
+const CATALOGUE = createCatalogue({
   styles: [
     {
       id: 'tee',
@@ -60,14 +58,8 @@ const CATALOGUE = {
       frontThumbUrl: '/catalogue/tee.webp',
     },
   ],
-  stockPhotos: [],
-  fonts: [],
-  fallbackFonts: [],
-  effects: [],
-  filters: [],
-  shaders: [],
   templates: [TEMPLATE],
-};
+});
 
 /** Requires fake timers, which also keep the API cache's timers from outliving a test. */
 export function flushPromises() {

@@ -12,6 +12,8 @@ import { colors, radii, spacing } from '../../theme/tokens';
 import { getCoverSide } from './draftSummary';
 
 const MINUTE_MS = 60_000;
+/** The number of heading characters that fit beside the shirt. */
+const HEADING_LINE_LENGTH = 11;
 
 interface DraftCardProps {
   draft: PersistentDraft;
@@ -35,6 +37,9 @@ export function DraftCard({
     currentTime - draft.updatedAt < MINUTE_MS
       ? t('create.drafts.justNow')
       : formatDistanceStrict(draft.updatedAt, currentTime, { addSuffix: true });
+  const isLongTitle =
+    title.length > 2 * HEADING_LINE_LENGTH ||
+    title.split(' ').some(word => word.length > HEADING_LINE_LENGTH);
   return (
     <View testID="create-card-draft" style={[styles.card, { width }]}>
       <Pressable accessible={false} tabIndex={-1} onPress={onContinue} style={styles.shirt}>
@@ -49,7 +54,7 @@ export function DraftCard({
         <Text variant="caption" color={colors.hint}>
           {t(draft.designId ? 'create.drafts.editedSaved' : 'create.drafts.edited', { time })}
         </Text>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant={isLongTitle ? 'subheading' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
       </View>
@@ -87,9 +92,9 @@ const styles = StyleSheet.create({
   },
   shirt: {
     position: 'absolute',
-    top: -6,
-    right: -8,
-    width: '60%',
+    top: -10,
+    right: -4,
+    width: '56%',
     transform: [{ rotate: '5deg' }],
   },
   thumbnail: { aspectRatio: MOCKUP_WIDTH / MOCKUP_HEIGHT, backgroundColor: colors.transparent },

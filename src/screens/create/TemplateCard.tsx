@@ -25,7 +25,7 @@ export function TemplateCard({ template, style }: TemplateCardProps) {
       style={[styles.card, style]}
     >
       <MockupTile url={template.thumbUrl} />
-      <Text variant="small" weight="medium" numberOfLines={1}>
+      <Text variant="small" weight="medium" numberOfLines={2}>
         {template.title}
       </Text>
     </Touchable>

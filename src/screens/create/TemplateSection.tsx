@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { SectionHeading } from './SectionHeading';
 import { TemplateCard } from './TemplateCard';
 
-const FEATURED_TEMPLATE_COUNT = 8;
+const ROW_LENGTH = 6;
 
 export function TemplateSection() {
   const { t } = useTranslation();
@@ -34,10 +34,14 @@ export function TemplateSection() {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}
+        contentContainerStyle={styles.rows}
       >
-        {templates.slice(0, FEATURED_TEMPLATE_COUNT).map(template => (
-          <TemplateCard key={template.id} template={template} style={styles.card} />
+        {[0, ROW_LENGTH].map(startIndex => (
+          <View key={startIndex} style={styles.row}>
+            {templates.slice(startIndex, startIndex + ROW_LENGTH).map(template => (
+              <TemplateCard key={template.id} template={template} style={styles.card} />
+            ))}
+          </View>
         ))}
       </ScrollView>
     </View>
@@ -45,6 +49,7 @@ export function TemplateSection() {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  rows: { flexDirection: 'column', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.sm },
   card: { width: 129 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
+import { DialogPanel } from '../../components/Dialog';
 import { selectOpenDraft } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SaveForm } from './SaveForm';
@@ -28,7 +28,7 @@ export function SaveDialog({ visible, onClose }: { visible: boolean; onClose: ()
   }
 
   return (
-    <Dialog visible={!!openDraft} label={t('save.heading')} onClose={closeDialog}>
+    <DialogPanel visible={!!openDraft} label={t('save.heading')} onClose={closeDialog}>
       {draft && (
         <SaveForm
           draft={draft}
@@ -39,6 +39,6 @@ export function SaveDialog({ visible, onClose }: { visible: boolean; onClose: ()
           onClose={closeDialog}
         />
       )}
-    </Dialog>
+    </DialogPanel>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { DialogActions } from '../../components/ConfirmDialog';
+import { DialogBody } from '../../components/Dialog';
 import { FormTextField } from '../../components/FormTextField';
 import { Text } from '../../components/Text';
 import { listOwnImages } from '../../services/layerImages';
@@ -71,8 +72,22 @@ export function SaveForm({
     onSubmit(details);
   });
 
-  return (
+  const footer = (
     <>
+      {progress && <SaveProgressBar progress={progress} />}
+      {error && <SaveError error={error} />}
+      <DialogActions
+        confirmLabel={t(error ? 'common.tryAgain' : 'save.save')}
+        loading={isSaving}
+        cancelDisabled={!isCancellable}
+        onConfirm={() => void submitForm()}
+        onClose={onClose}
+      />
+    </>
+  );
+
+  return (
+    <DialogBody footer={footer}>
       <SaveHeader document={draft.document} />
       <FormTextField
         control={control}
@@ -94,16 +109,7 @@ export function SaveForm({
         hasOwnImages={listOwnImages(draft.document).length > 0}
         disabled={isSaving}
       />
-      {progress && <SaveProgressBar progress={progress} />}
-      {error && <SaveError error={error} />}
       {!progress && !error && <PrintCheckList onNavigate={onClose} />}
-      <DialogActions
-        confirmLabel={t(error ? 'common.tryAgain' : 'save.save')}
-        loading={isSaving}
-        cancelDisabled={!isCancellable}
-        onConfirm={() => void submitForm()}
-        onClose={onClose}
-      />
-    </>
+    </DialogBody>
   );
 }

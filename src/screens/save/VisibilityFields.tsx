@@ -62,5 +62,5 @@ export function VisibilityFields({ control, hasOwnImages, disabled }: Visibility
 
 const styles = StyleSheet.create({
   // The rows have their own padding, which would add to the dialog's gap.
-  fields: { marginVertical: -spacing.sm },
+  fields: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
 });
