@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 from authlib.common.errors import AuthlibBaseError
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from httpx2 import HTTPError
+from joserfc.errors import JoseError
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,7 +31,7 @@ logger = logging.getLogger(__name__)
 
 BROWSER_TIMEOUT = timedelta(minutes=15)
 APP_CODE_LIFETIME = timedelta(minutes=2)
-PROVIDER_ERRORS = (AuthlibBaseError, HTTPError, ValueError)
+PROVIDER_ERRORS = (AuthlibBaseError, HTTPError, JoseError, ValueError)
 
 
 def hash_app_code(app_code: str) -> str:

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import { fillField, pressButton } from './app';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+}
+
+/** Starts on the Welcome screen. */
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await pressButton(page, 'Continue with email');
+  await fillCredentials(page, credentials);
+  await pressButton(page, 'Sign in');
+}
+
+/** Starts on the Welcome screen. */
+export async function signUp(page: Page, name: string, credentials: Credentials): Promise<void> {
+  await pressButton(page, 'Continue with email');
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'Name', name);
+  await fillCredentials(page, credentials);
+  await pressButton(page, 'Create account');
+}
