@@ -27,8 +27,8 @@ NOISE_TILE_SIGMA = 6
 
 def apply_smoothstep(start: float, end: float, value: Field) -> Field:
     """Return 0 at `start` and 1 at `end`; either may be the larger."""
-    t: Field = np.clip((value - start) / (end - start), 0, 1)
-    return t * t * (3 - 2 * t)
+    t = np.clip((value - start) / (end - start), 0, 1)
+    return np.asarray(t * t * (3 - 2 * t))
 
 
 def evaluate_gaussian(value: Field, width: float | Field) -> Field:

@@ -42,12 +42,13 @@ BAND_ELEVATION = 0.09
 def compute_framing(style: Measurements) -> tuple[float, float]:
     """Return the (pixels_per_cm, center_y) at which the garment fits the image."""
     half_width = style.hem_width / 2
+    bottom = style.body_length + style.hem_drop + style.waistband_length
     if style.sleeve_type != "none":
-        sleeve_extent = float(draft_sleeve(style).outer_edge[:, 0].max())
-        half_width = sleeve_extent + SLEEVE_MARGIN + min(style.cuff_length, MAX_CUFF_MARGIN)
+        sleeve_right, sleeve_bottom = draft_sleeve(style).outer_edge.max(axis=0).tolist()
+        half_width = sleeve_right + SLEEVE_MARGIN + min(style.cuff_length, MAX_CUFF_MARGIN)
+        bottom = max(bottom, sleeve_bottom)
     width = 2 * max(half_width, MIN_FRAMED_HALF_WIDTH)
     top = -(HOOD_HEIGHT if style.has_hood else COLLAR_HEIGHT)
-    bottom = style.body_length + style.hem_drop + style.waistband_length
     pixels_per_cm = min(
         MAX_WIDTH_FRACTION * MOCKUP_WIDTH / width,
         MAX_HEIGHT_FRACTION * MOCKUP_HEIGHT / (bottom - top),

@@ -1,16 +1,14 @@
-import csv
+from collections.abc import Iterator
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 
-from pydantic import (
-    BaseModel,
-    BeforeValidator,
-    Field,
-    NonNegativeFloat,
-    PositiveFloat,
-    ValidationError,
-    model_validator,
-)
+from pydantic import Field
+
+from inkloom.catalogue.importing.cells import LOWER_CASE, SPACE_SEPARATED, Centimetres, Number
+from inkloom.catalogue.importing.problems import raise_problems
+from inkloom.catalogue.importing.rows import Row, find_duplicates
+from inkloom.catalogue.importing.tables import read_table
+from inkloom.schemas import Identifier
 
 MIN_GATHERED_CUFF_LENGTH = 3.0
 # In each pair, the first measurement must be less than the second.
@@ -24,67 +22,60 @@ ORDERED_MEASUREMENTS = (
 )
 
 TrimPart = Literal["collar", "cuff", "sleeve"]
-SleeveAngle = Annotated[float, Field(gt=0, le=90)]
-Gain = Annotated[float, Field(ge=0, le=2)]
+SleeveAngle = Annotated[Number, Field(gt=0, le=90)]
+OptionalLength = Annotated[Number, Field(ge=0, le=15)]
+Gain = Annotated[Number, Field(ge=0, le=2)]
 
 
-class Measurements(BaseModel, frozen=True):
+class Measurements(Row):
     """One row of measurements.csv; docs/garments.md describes the columns."""
 
-    style_id: str
-    chest_width: PositiveFloat
-    waist_width: PositiveFloat
-    hem_width: PositiveFloat
-    body_length: PositiveFloat
-    shoulder_width: PositiveFloat
-    shoulder_drop: PositiveFloat
-    armhole_depth: PositiveFloat
-    neck_width: PositiveFloat
-    front_neck_drop: PositiveFloat
-    back_neck_drop: PositiveFloat
-    collar_width: PositiveFloat
-    neckline: Literal["crew", "v"]
-    sleeve_type: Literal["set_in", "raglan", "none"]
-    sleeve_length: PositiveFloat
-    sleeve_opening: PositiveFloat
+    style_id: Identifier
+    chest_width: Centimetres
+    waist_width: Centimetres
+    hem_width: Centimetres
+    body_length: Centimetres
+    shoulder_width: Centimetres
+    shoulder_drop: Centimetres
+    armhole_depth: Centimetres
+    neck_width: Centimetres
+    front_neck_drop: Centimetres
+    back_neck_drop: Centimetres
+    collar_width: Centimetres
+    neckline: Annotated[Literal["crew", "v"], LOWER_CASE]
+    sleeve_type: Annotated[Literal["set_in", "raglan", "none"], LOWER_CASE]
+    sleeve_length: Centimetres
+    sleeve_opening: Centimetres
     sleeve_start_angle: SleeveAngle
     sleeve_end_angle: SleeveAngle
-    cuff_length: NonNegativeFloat
-    waistband_length: NonNegativeFloat
-    hem_drop: NonNegativeFloat
-    thickness: float = Field(ge=0.5, le=2)
+    cuff_length: OptionalLength
+    waistband_length: OptionalLength
+    hem_drop: OptionalLength
+    thickness: Number = Field(ge=0.5, le=2)
     fold_gain: Gain
     wrinkle_gain: Gain
     has_hood: bool
     has_drawcords: bool
     has_pouch_pocket: bool
-    trim_parts: Annotated[frozenset[TrimPart], BeforeValidator(lambda cell: cell.split())]
+    trim_parts: Annotated[frozenset[TrimPart], SPACE_SEPARATED, LOWER_CASE] = frozenset()
     fold_seed: str
-
-    @model_validator(mode="after")
-    def validate_proportions(self) -> Self:
-        for smaller_name, larger_name in ORDERED_MEASUREMENTS:
-            smaller, larger = getattr(self, smaller_name), getattr(self, larger_name)
-            if smaller >= larger:
-                raise ValueError(
-                    f"{smaller_name} must be less than {larger_name}, got {smaller} and {larger}"
-                )
-        return self
 
     @property
     def has_gathered_cuffs(self) -> bool:
         return self.cuff_length > MIN_GATHERED_CUFF_LENGTH
 
 
+def find_proportion_problems(styles: list[Measurements]) -> Iterator[str]:
+    for style in styles:
+        for name, limit_name in ORDERED_MEASUREMENTS:
+            value, limit = getattr(style, name), getattr(style, limit_name)
+            if value >= limit:
+                reason = f"must be less than {limit_name} ({limit:g}), got {value:g}"
+                yield style.location.describe_problem(name, reason)
+
+
 def read_measurements(path: Path) -> dict[str, Measurements]:
     """Return the rows of the CSV file at `path` by style id."""
-    measurements = {}
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.DictReader(file)
-        for row in reader:
-            try:
-                style = Measurements.model_validate(row)
-            except ValidationError as error:
-                raise ValueError(f"{path.name}, row {reader.line_num}: {error}") from None
-            measurements[style.style_id] = style
-    return measurements
+    styles = read_table(path, Measurements)
+    raise_problems([*find_duplicates(styles, "style_id"), *find_proportion_problems(styles)])
+    return {style.style_id: style for style in styles}
