@@ -1,0 +1,98 @@
+import type { TemplateSource } from '../templateSource';
+import { MAROON, NAVY, TEAL, TOMATO, WHITE } from './inks';
+
+export const FAMILY_TEMPLATES: TemplateSource[] = [
+  {
+    id: 'otterly-six',
+    title: 'Otterly Six',
+    colorId: 'pip-and-pebble-play-tee-sunshine',
+    front: [
+      {
+        photoId: 'river-otters',
+        width: 126,
+        height: 126,
+        y: 114,
+        crop: { x: 0.46, y: 0.47, size: 0.64 },
+        shape: 'circle',
+        effectId: 'radiant',
+      },
+      {
+        text: 'OTTERLY',
+        fontId: 'luckiest-guy',
+        colorHex: TEAL,
+        size: 40,
+        y: 40,
+        radius: 83,
+        letterSpacing: 0.03,
+        outlineWidth: 0.06,
+        outlineColorHex: WHITE,
+      },
+      {
+        text: 'SIX!',
+        fontId: 'luckiest-guy',
+        colorHex: '#E5402A',
+        size: 82,
+        y: 224,
+        rotation: -5,
+        letterSpacing: 0.03,
+        outlineWidth: 0.05,
+        outlineColorHex: WHITE,
+      },
+      { text: 'it’s my birthday', fontId: 'fredoka', colorHex: TEAL, size: 19, y: 255 },
+    ],
+  },
+  {
+    id: 'neighbourhood-watch',
+    title: 'Neighbourhood Watch',
+    colorId: 'fieldhouse-baseball-raglan-heather-grey-maroon',
+    front: [
+      {
+        photoId: 'two-curious-dogs',
+        width: 150,
+        height: 182,
+        y: 138,
+        crop: { x: 0.48, y: 0.455, size: 0.56 },
+        shape: 'oval',
+        effectId: 'radiant',
+      },
+      {
+        text: 'NEIGHBOURHOOD',
+        fontId: 'lilita-one',
+        colorHex: MAROON,
+        size: 31,
+        y: 34,
+        radius: 102,
+        letterSpacing: 0.04,
+        outlineWidth: 0.06,
+        outlineColorHex: WHITE,
+      },
+      {
+        text: 'Watch',
+        fontId: 'oleo-script',
+        colorHex: MAROON,
+        size: 77,
+        y: 282,
+        rotation: -7,
+        outlineWidth: 0.04,
+        outlineColorHex: WHITE,
+      },
+    ],
+  },
+  {
+    id: 'player-two',
+    title: 'Player Two',
+    colorId: 'harbour-mill-junior-tee-sky',
+    front: [
+      { text: 'PLAYER 2', fontId: 'press-start-2p', colorHex: TOMATO, size: 24, y: 34 },
+      { text: '👾', fontId: 'press-start-2p', colorHex: NAVY, size: 108, y: 144 },
+      {
+        text: 'HAS JOINED\nTHE GAME',
+        fontId: 'press-start-2p',
+        colorHex: NAVY,
+        size: 14,
+        y: 190,
+        lineSpacing: 1.5,
+      },
+    ],
+  },
+];

@@ -1,0 +1,11 @@
+export const AMBER = '#F6B73C';
+export const BRICK = '#A82F2B';
+export const CHARCOAL = '#1D1F23';
+export const CORAL = '#FF6A48';
+export const CREAM = '#F7EEDB';
+export const MAROON = '#7A2235';
+export const NAVY = '#14305E';
+export const PINE = '#1F3D2F';
+export const TEAL = '#0F5C63';
+export const TOMATO = '#D23A24';
+export const WHITE = '#FFFFFF';
