@@ -154,10 +154,13 @@ async def test_missing_table_is_named(catalogue_copy, get_import_error):
     assert "colors.csv: No such file" in await get_import_error()
 
 
-async def test_shader_that_does_not_compile_is_rejected(catalogue_copy, get_import_error):
-    (catalogue_copy / "shaders/tritone.sksl").write_text("half4 main(float2 point) { return x; }")
+@pytest.mark.parametrize("file_name", ["shaders/tritone.sksl", "shaders/common.sksl"])
+async def test_compile_error_names_the_shader_and_its_line(
+    catalogue_copy, get_import_error, file_name
+):
+    (catalogue_copy / file_name).write_text("\nhalf4 getInk() { return x; }\n")
 
-    assert "shaders/tritone.sksl" in await get_import_error()
+    assert f"{file_name}, line 2: unknown identifier" in await get_import_error()
 
 
 async def test_font_id_cannot_get_another_file(catalogue_copy, get_import_error):

@@ -1,5 +1,6 @@
 """Reads shaders, effects and filters, and compiles every shader."""
 
+import re
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Annotated, get_args
@@ -50,17 +51,21 @@ def read_shader_source(directory: Path, shader: ShaderRow) -> str:
     return content.decode("utf-8-sig", errors="replace").replace("\r\n", "\n")
 
 
-def find_shader_problems(shaders: list[ShaderRow], sources: dict[str, str]) -> Iterator[str]:
-    for shader in shaders:
-        if shader.id == COMMON_SHADER_ID:
-            continue
-        prefix = "" if shader.id == FABRIC_SHADER_ID else sources[COMMON_SHADER_ID]
-        try:
-            compile_shader(prefix + sources[shader.id])
-        except ValueError as error:
-            first_line_number = prefix.count("\n") + 1
-            reason = f"shaders/{shader.id}.sksl (from line {first_line_number}): {error}"
-            yield shader.location.describe_problem("id", reason.strip())
+def validate_shader(shader: ShaderRow, sources: dict[str, str]) -> None:
+    prefix = "" if shader.id == FABRIC_SHADER_ID else sources[COMMON_SHADER_ID]
+
+    def describe_line(match: re.Match[str]) -> str:
+        """Convert a line number of the concatenated source to one of its own file."""
+        own_line_number = int(match[1]) - prefix.count("\n")
+        if own_line_number < 1:
+            return f"shaders/{COMMON_SHADER_ID}.sksl, line {match[1]}:"
+        return f"shaders/{shader.id}.sksl, line {own_line_number}:"
+
+    try:
+        compile_shader(prefix + sources[shader.id])
+    except ValueError as error:
+        reason = re.sub(r"error: (\d+):", describe_line, str(error).strip())
+        raise shader.location.create_error("id", reason) from error
 
 
 def find_effect_problems(effects: list[EffectRow], sources: dict[str, str]) -> Iterator[str]:
@@ -99,7 +104,9 @@ def read_effect_tables(
         for shader_id in REQUIRED_SHADER_IDS
         if shader_id not in sources
     )
-    raise_problems(find_shader_problems(shaders, sources))
+    for shader in shaders:
+        if shader.id != COMMON_SHADER_ID:
+            validate_shader(shader, sources)
     raise_problems(find_unknown_references(effects, "shader_id", shaders))
     raise_problems([*find_effect_problems(effects, sources), *find_filter_problems(filters)])
     shader_values = [shader.model_dump() | {"source": sources[shader.id]} for shader in shaders]

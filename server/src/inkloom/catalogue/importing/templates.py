@@ -54,7 +54,7 @@ async def prepare_template(session: AsyncSession, storage: Storage, path: Path) 
         reason = f"{template.color_id!r} is not a colour of {style.id!r}"
         raise location.create_error("colorId", reason)
 
-    values = dict(template) | {"active": True}
+    values: EntryValues = dict(template) | {"active": True}
     for side_name in SIDE_NAMES:
         try:
             side = await measure_side(session, storage, style, side_name, values[side_name])
