@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { StockPhoto } from '../../services/api/generatedApi';
 import { groupByCategory, interleaveCategories } from './photoCategories';
 import { createPhotoSearch } from './photoSearch';
@@ -11,7 +11,6 @@ export interface PhotoFilter {
   setCategory: (category: string) => void;
   searchText: string;
   setSearchText: (text: string) => void;
-  /** The trimmed text that `results` belongs to. It can lag behind `searchText`. */
   query: string;
   results: StockPhoto[];
   hasResultsInOtherCategories: boolean;
@@ -20,7 +19,8 @@ export interface PhotoFilter {
 export function usePhotoFilter(photos: StockPhoto[]): PhotoFilter {
   const [selectedCategory, setCategory] = useState(ALL_CATEGORIES);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  // Not deferred: FlashList mutates its state while rendering, so an interrupted render breaks it.
+  const query = searchText.trim();
 
   const categories = useMemo(() => [...groupByCategory(photos).keys()], [photos]);
   // A catalogue refresh can remove the selected category.

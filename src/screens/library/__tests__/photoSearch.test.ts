@@ -19,6 +19,7 @@ test.each([
   ['a category', 'desert', 'Misty moor'],
   ['an author', 'nasa', 'Night sky'],
   ['a plural', 'foxes', 'Red fox'],
+  ['a plural in -ies', 'skies', 'Night sky'],
   ['a singular', 'star', 'Night sky'],
   ['a missing letter', 'hibscus', 'Red hibiscus'],
   ['a wrong letter', 'beech', 'Red fox'],
@@ -35,7 +36,7 @@ test('a title match precedes a tag match', () => {
   expect(searchTitles('moon')).toEqual(['Full moon', 'Night sky']);
 });
 
-test.each(['zebra', 'red zebra', '🐶'])('%s finds nothing', query => {
+test.each(['zebra', 'ruin', 'power', 'red zebra', '🐶'])('%s finds nothing', query => {
   expect(searchTitles(query)).toEqual([]);
 });
 
