@@ -1,0 +1,54 @@
+import { createUser } from './support/api';
+import { fillField, openApp, openTab, pressButton } from './support/app';
+import {
+  createAlbumPhoto,
+  expectLayerCount,
+  fillSignInForm,
+  openCreateTab,
+  openSaveDialog,
+  pickAlbumFile,
+  submitSave,
+} from './support/create';
+import { startTextDesign } from './support/editor';
+import { expect, test } from './support/fixtures';
+
+test('a draft with its photo and title is saved after a reload', async ({ page }) => {
+  await openCreateTab(page);
+  await pickAlbumFile(page, await createAlbumPhoto());
+  await openSaveDialog(page);
+  await fillField(page, 'Title', 'Lake weekend');
+
+  await page.reload();
+  await openTab(page, 'Create');
+  await pressButton(page, 'Continue Lake weekend');
+  await openSaveDialog(page);
+
+  expect(await submitSave(page)).toMatchObject({
+    title: 'Lake weekend',
+    front: { layers: [{ sourceKind: 'album' }] },
+  });
+});
+
+test('discarding one of two drafts keeps the other', async ({ page }) => {
+  await openCreateTab(page);
+  for (const text of ['First', 'Second']) {
+    await startTextDesign(page, text);
+    await pressButton(page, 'Close editor');
+  }
+
+  await pressButton(page, 'Discard Second');
+  await pressButton(page, 'Discard');
+
+  await expect(page.getByTestId('create-card-draft')).toHaveText([/First/]);
+});
+
+test('a guest who chooses a template signs in and then edits it', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Create');
+
+  await pressButton(page, 'Salt Water Swim Club template');
+  await fillSignInForm(page, await createUser());
+  await pressButton(page, 'Sign in');
+
+  await expectLayerCount(page, 4);
+});
