@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillField, pressButton } from './app';
+import { fillField, openTab, pressButton } from './app';
 
 interface Credentials {
   email: string;
@@ -25,4 +25,10 @@ export async function signUp(page: Page, name: string, credentials: Credentials)
   await fillField(page, 'Name', name);
   await fillCredentials(page, credentials);
   await pressButton(page, 'Create account');
+}
+
+export async function chooseAccountAction(page: Page, label: string): Promise<void> {
+  await openTab(page, 'Profile');
+  await pressButton(page, 'More options');
+  await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }

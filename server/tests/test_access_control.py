@@ -5,7 +5,13 @@ from uuid import uuid4
 
 import pytest
 
-ADDRESS = {"name": "Ana", "line1": "1 High Street", "city": "Sleaford", "postcode": "NG34 8TU", "countryCode": "GB"}
+ADDRESS = {
+    "name": "Ana",
+    "line1": "1 High Street",
+    "city": "Sleaford",
+    "postcode": "NG34 8TU",
+    "countryCode": "GB",
+}
 CARD = {"number": "4242424242424242", "expiryMonth": 12, "expiryYear": 2040, "cvc": "123"}
 STATES = ("public", "private", "deleted")
 

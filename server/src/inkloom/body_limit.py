@@ -7,7 +7,8 @@ from inkloom.errors import ContentTooLargeError
 
 MEBIBYTE = 1024 * 1024
 MAX_UPLOAD_BYTES = 10 * MEBIBYTE
-MAX_JSON_BYTES = 4 * MEBIBYTE
+# The largest design has 40 layers of 2000 glyphs, at about 100 bytes a glyph.
+MAX_JSON_BYTES = 9 * MEBIBYTE
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
