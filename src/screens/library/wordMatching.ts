@@ -33,7 +33,7 @@ function listTranspositions(term: string): string[] {
 
 /** Returns a function that lists the words of `vocabulary` that a misspelt term could mean. */
 export function createSpellingCorrector(vocabulary: Set<string>): (term: string) => string[] {
-  const fuse = new Fuse([...vocabulary], { threshold: FUZZY_THRESHOLD, distance: 0 });
+  const fuse = new Fuse([...vocabulary], { threshold: FUZZY_THRESHOLD, ignoreLocation: true });
   return term => {
     if (term.length < MIN_FUZZY_TERM_LENGTH) {
       return [];
