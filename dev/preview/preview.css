@@ -32,6 +32,11 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* Phones position glyphs without hinting. */
+* {
+  text-rendering: geometricPrecision;
+}
+
 .phone {
   position: relative;
   display: flex;

@@ -7,9 +7,9 @@ import pytest
 from pydantic import ValidationError
 from typer.testing import CliRunner
 
+from dev.processes import find_free_port
 from inkloom.cli.main import app as cli
 from inkloom.settings import Settings
-from tests.fixtures.server import find_free_port
 
 ENVIRONMENT = {
     "DATABASE_URL": "postgresql://localhost/inkloom",

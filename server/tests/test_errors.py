@@ -1,8 +1,8 @@
 from httpx import ASGITransport, AsyncClient
 
+from dev.processes import find_free_port
 from inkloom.app import create_app
 from inkloom.body_limit import MAX_JSON_BYTES
-from tests.fixtures.server import find_free_port
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -12,7 +12,12 @@ from dev.settings import SERVER_DIRECTORY
 from inkloom.accounts.settings import RateLimits
 from tests.test_access_control import create_body
 
-CHECKS = "not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance"
+CHECKS = (
+    "not_a_server_error",
+    "status_code_conformance",
+    "content_type_conformance",
+    "response_schema_conformance",
+)
 # These run separately, because they remove the session or the design that the others use.
 DESTRUCTIVE_OPERATIONS = "^(signOut|deleteAccount|deleteDesign)$"
 
@@ -51,7 +56,7 @@ async def test_generated_requests_get_documented_responses(
         str(SERVER_DIRECTORY / "openapi.json"),
         f"--url={server_url}",
         f"--header=Authorization: Bearer {owner_client.token}",
-        f"--checks={CHECKS}",
+        f"--checks={','.join(CHECKS)}",
         f"{selection}={DESTRUCTIVE_OPERATIONS}",
         "--phases=fuzzing",
         "--seed=1",

@@ -46,7 +46,7 @@ async function downloadMissingFile(
   await services.files.downloadFile(services.apiUrl + url, path);
 }
 
-export async function evictOldImages({ files }: CacheServices): Promise<void> {
+async function evictOldImages({ files }: CacheServices): Promise<void> {
   const entries = await files.listFiles(IMAGE_CACHE_DIRECTORY);
   let totalBytes = 0;
   for (const entry of entries.sort((first, second) => second.modifiedAt - first.modifiedAt)) {

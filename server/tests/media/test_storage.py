@@ -2,8 +2,8 @@ import httpx
 import pytest
 from moto.server import ThreadedMotoServer
 
+from dev.processes import find_free_port
 from inkloom.media.storage import Storage
-from tests.fixtures.server import find_free_port
 
 
 @pytest.fixture(scope="module")
