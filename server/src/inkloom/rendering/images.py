@@ -42,7 +42,7 @@ def reduce_image(image: skia.Image, min_width: float) -> skia.Image:
     """
     while image.width() > 1 and math.ceil(image.width() / 2) >= round(min_width):
         width, height = math.ceil(image.width() / 2), math.ceil(image.height() / 2)
-        surface = skia.Surface(width, height)
+        surface = skia.Surface(width, height, image.colorType())
         surface.getCanvas().drawImageRect(image, skia.Rect(width, height), LINEAR_SAMPLING)
         image = surface.makeImageSnapshot()
     return image
