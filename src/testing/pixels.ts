@@ -20,9 +20,20 @@ export function readBitmap(image: SkImage): Bitmap {
   return { ...size, data: image.readPixels(0, 0, info) as Uint8Array };
 }
 
+/** Skia's reconciler renders outside act(), and awaiting it inside act() would never finish. */
+export async function runWithoutAct<Result>(task: () => Promise<Result>): Promise<Result> {
+  const previousValue = globalThis.IS_REACT_ACT_ENVIRONMENT;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  try {
+    return await task();
+  } finally {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = previousValue;
+  }
+}
+
 export async function drawBitmap(view: SideView, assets: SceneAssets): Promise<Bitmap> {
   const surface = Skia.Surface.Make(view.width, view.height);
-  const image = await drawSide(surface, view, assets);
+  const image = await runWithoutAct(() => drawSide(surface, view, assets));
   const bitmap = readBitmap(image);
   image.dispose();
   surface.dispose();

@@ -40,7 +40,9 @@ def downscale_print_file(scene, assets, size):
 
 def render_request(request, output_path):
     layers = request["side"]["layers"]
-    images = {layer["imageId"]: load_image(layer["imageId"]) for layer in layers if "imageId" in layer}
+    images = {
+        layer["imageId"]: load_image(layer["imageId"]) for layer in layers if "imageId" in layer
+    }
     for image_id, image in images.items():
         output_path.with_name(f"{image_id}.webp").write_bytes(image.editor_copy)
     print_area = Rectangle(**request["printArea"])
@@ -62,4 +64,6 @@ def render_request(request, output_path):
 if __name__ == "__main__":
     directory = Path(sys.argv[1])
     requests = enumerate(json.load(sys.stdin))
-    print(json.dumps([render_request(request, directory / str(index)) for index, request in requests]))
+    print(
+        json.dumps([render_request(request, directory / str(index)) for index, request in requests])
+    )

@@ -16,6 +16,7 @@ from inkloom.rendering.shapes import create_shape_path
 
 # A negative `cutoutTolerance` disables the cut-out.
 NO_CUTOUT_UNIFORMS = [0.0, 0.0, 0.0, -1.0]
+JPEG_SCALES = (1 / 2, 1 / 4, 1 / 8)
 
 
 def get_frame_size(layer: ImageLayerInput, source: ImageSource) -> tuple[float, float]:
@@ -30,9 +31,25 @@ def measure_image_layer(layer: ImageLayerInput, source: ImageSource) -> skia.Rec
     return skia.Rect.MakeXYWH(-width / 2, -height / 2, width, height)
 
 
-def decode_image(content: bytes) -> skia.Image:
-    encoded = skia.Image.MakeFromEncoded(skia.Data.MakeWithoutCopy(content))
-    return encoded.makeRasterImage(skia.Image.kDisallow_CachingHint)
+def get_min_width(layer: ImageLayerInput, source: ImageSource, resolution: float) -> float:
+    """Return the image width at which the crop has `resolution` pixels to the frame unit."""
+    frame_width, _ = get_frame_size(layer, source)
+    return resolution * frame_width / layer.crop.w
+
+
+def decode_image(content: bytes, min_width: float = math.inf) -> skia.Image:
+    """Decode `content`. A JPEG is decoded at a reduced size of at least `min_width`."""
+    codec = skia.Codec.MakeFromData(skia.Data.MakeWithoutCopy(content))
+    info = codec.getInfo()
+    if codec.getEncodedFormat() == skia.kJPEG:
+        scales = (scale for scale in JPEG_SCALES if scale * info.width() >= min_width)
+        info = info.makeDimensions(codec.getScaledDimensions(min(scales, default=1)))
+    bitmap = skia.Bitmap()
+    bitmap.allocPixels(info if info.isOpaque() else info.makeAlphaType(skia.kPremul_AlphaType))
+    if (result := codec.getPixels(bitmap.pixmap())) != skia.Codec.kSuccess:
+        raise ValueError(f"cannot decode an image of {len(content)} bytes: {result.name}")
+    bitmap.setImmutable()
+    return skia.Image.MakeFromBitmap(bitmap)
 
 
 def reduce_image(image: skia.Image, min_width: float) -> skia.Image:
@@ -42,6 +59,7 @@ def reduce_image(image: skia.Image, min_width: float) -> skia.Image:
     """
     while image.width() > 1 and math.ceil(image.width() / 2) >= round(min_width):
         width, height = math.ceil(image.width() / 2), math.ceil(image.height() / 2)
+        # In the decoder's colour type Skia takes the same code path, and rounding, as in the app.
         surface = skia.Surface(width, height, image.colorType())
         surface.getCanvas().drawImageRect(image, skia.Rect(width, height), LINEAR_SAMPLING)
         image = surface.makeImageSnapshot()
@@ -54,7 +72,7 @@ def create_frame_shader(
     """Map the flipped crop to frame units, with about `resolution` pixels to the unit."""
     width, height = get_frame_size(layer, source)
     crop = layer.crop
-    image = reduce_image(image, resolution * width / crop.w)
+    image = reduce_image(image, get_min_width(layer, source, resolution))
     matrix = skia.Matrix()
     matrix.setScale(-1 if layer.flip_x else 1, -1 if layer.flip_y else 1, width / 2, height / 2)
     matrix.preScale(width / crop.w, height / crop.h)
@@ -68,7 +86,8 @@ def create_layer_shader(
 ) -> skia.Shader:
     source = scene.images[layer.image_id]
     effect = scene.get_effect(layer)
-    image = decode_image(assets[source.get_key(for_print=for_print)])
+    content = assets[source.get_key(for_print=for_print)]
+    image = decode_image(content, get_min_width(layer, source, resolution))
     image_shader = reduced_shader = create_frame_shader(image, layer, source, resolution)
     if effect and effect.shader_source:
         shader_source, params = effect.shader_source, effect.params

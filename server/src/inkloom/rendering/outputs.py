@@ -4,11 +4,11 @@ from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import Image
-from PIL.PngImagePlugin import PngInfo
 
 from inkloom.rendering.layers import IMAGE_BASE_SIZE, ImageLayerInput
 from inkloom.rendering.mockup import render_mockup
 from inkloom.rendering.pixels import convert_to_pillow
+from inkloom.rendering.png import encode_png
 from inkloom.rendering.scene import (
     Assets,
     EffectProgram,
@@ -64,12 +64,7 @@ def render_preview(garment: Garment, scene: SideScene | None, assets: Assets) ->
 def render_print_file(scene: SideScene, assets: Assets) -> bytes:
     """Return the print area as a transparent sRGB PNG at `PRINT_DPI`."""
     scale = PRINT_DPI / CM_PER_INCH / scene.pixels_per_cm
-    image = convert_to_pillow(render_side(scene, assets, scale, for_print=True)).convert("RGBA")
-    chunks = PngInfo()
-    chunks.add(b"sRGB", b"\0")
-    output = BytesIO()
-    image.save(output, "PNG", compress_level=1, dpi=(PRINT_DPI, PRINT_DPI), pnginfo=chunks)
-    return output.getvalue()
+    return encode_png(render_side(scene, assets, scale, for_print=True), PRINT_DPI)
 
 
 def render_effect_thumbnail(

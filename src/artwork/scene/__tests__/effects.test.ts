@@ -23,7 +23,8 @@ beforeAll(async () => {
 test('every shader effect compiles in CanvasKit', () => {
   const frame = { width: 1, height: 1 };
   const failedEffects = EFFECTS.filter(
-    ({ id, kind }) => kind === 'shader' && !getImageProgram(createLayer(id), SCENE_CATALOGUE, frame, 1),
+    ({ id, kind }) =>
+      kind === 'shader' && !getImageProgram(createLayer(id), SCENE_CATALOGUE, frame, 1),
   );
 
   expect(failedEffects).toEqual([]);

@@ -1,0 +1,31 @@
+from io import BytesIO
+
+import numpy as np
+import pytest
+from PIL import Image
+
+from inkloom.rendering.png import STRIP_ROW_COUNT, encode_png
+
+
+def decode_png(content):
+    return np.asarray(Image.open(BytesIO(content)))
+
+
+@pytest.mark.parametrize("height", [1, STRIP_ROW_COUNT, 2 * STRIP_ROW_COUNT + 5])
+def test_opaque_pixels_survive_a_round_trip(height):
+    pixels = np.random.default_rng(0).integers(0, 256, (height, 7, 4), np.uint8)
+    pixels[..., 3] = 255
+
+    assert np.array_equal(decode_png(encode_png(pixels, 300)), pixels)
+
+
+def test_translucent_pixels_are_unpremultiplied():
+    pixels = np.array([[[51, 17, 0, 51]]], np.uint8)
+
+    assert decode_png(encode_png(pixels, 300)).tolist() == [[[255, 85, 0, 51]]]
+
+
+def test_chunk_checksums_are_valid():
+    content = encode_png(np.zeros((3, 3, 4), np.uint8), 300)
+
+    assert Image.open(BytesIO(content)).verify() is None
