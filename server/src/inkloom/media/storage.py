@@ -1,7 +1,26 @@
 import asyncio
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable, Iterator, Mapping
 
 from obstore.store import ObjectStore, from_url
+
+
+class LazyFiles(Mapping[str, bytes]):
+    """Reads a file at each lookup, blocking, and keeps none in memory."""
+
+    def __init__(self, store: ObjectStore, keys: Collection[str]) -> None:
+        self._store = store
+        self._keys = keys
+
+    def __getitem__(self, key: str) -> bytes:
+        if key not in self._keys:
+            raise KeyError(key)
+        return bytes(self._store.get(key).bytes())
+
+    def __iter__(self) -> Iterator[str]:
+        return iter(self._keys)
+
+    def __len__(self) -> int:
+        return len(self._keys)
 
 
 class Storage:
@@ -23,6 +42,10 @@ class Storage:
         unique_keys = list(set(keys))
         contents = await asyncio.gather(*map(self.read_file, unique_keys))
         return dict(zip(unique_keys, contents, strict=True))
+
+    def map_files(self, keys: Collection[str]) -> LazyFiles:
+        """For workers, whose files may not fit in memory together."""
+        return LazyFiles(self._store, keys)
 
     async def write_file(self, key: str, content: bytes) -> None:
         """Write atomically: a reader sees the whole file or none."""
