@@ -1,11 +1,12 @@
 import asyncio
-import os
 from importlib import import_module
 
 from alembic import context
+from pydantic_settings import BaseSettings
 from sqlalchemy import Connection
 
 from inkloom.database import Base, create_database_engine
+from inkloom.settings import Settings
 
 MODEL_DOMAINS = (
     "accounts",
@@ -17,6 +18,14 @@ MODEL_DOMAINS = (
     "payments",
     "social",
 )
+
+
+class MigrationSettings(BaseSettings):
+    """Migrations need only the database's address."""
+
+    model_config = Settings.model_config
+
+    database_url: str
 
 
 def run_migrations(connection: Connection) -> None:
@@ -32,5 +41,7 @@ async def connect_and_migrate(database_url: str) -> None:
 for domain in MODEL_DOMAINS:
     import_module(f"inkloom.{domain}.models")
 asyncio.run(
-    connect_and_migrate(context.config.attributes.get("database_url") or os.environ["DATABASE_URL"])
+    connect_and_migrate(
+        context.config.attributes.get("database_url") or MigrationSettings().database_url
+    )
 )

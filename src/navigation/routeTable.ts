@@ -4,7 +4,7 @@ import type { ScreenProps, StackParamList } from './types';
 
 /** The screens of one feature, by route name. */
 export type RouteTable<ParamList> = {
-  [Name in keyof ParamList & keyof StackParamList]?: {
+  [Name in keyof ParamList & keyof StackParamList]: {
     component: ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
