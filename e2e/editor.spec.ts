@@ -110,6 +110,18 @@ test('a slider drag is one undo step', async ({ page }) => {
   await expect(slider).toHaveAttribute('aria-valuetext', '0°');
 });
 
+test('a drag in the colour picker is one undo step', async ({ page }) => {
+  await pressTool(page, 'Style');
+  await pressButton(page, 'More colours');
+  const hexCode = page.getByRole('textbox', { name: 'Hex code' });
+  await dragBy(page.getByRole('slider', { name: 'Saturation and brightness' }), { x: 50, y: -40 });
+  await expect(hexCode).not.toHaveValue('#1D1F23');
+
+  await pressButton(page, 'Undo');
+
+  await expect(hexCode).toHaveValue('#1D1F23');
+});
+
 test('dragging a row of the layer list reorders the layers', async ({ page }) => {
   await pressTool(page, 'Done');
   await pressTool(page, 'Add text');

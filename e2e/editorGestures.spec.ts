@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createUser } from './support/api';
 import { openApp, pressButton } from './support/app';
 import {
+  addLibraryPhoto,
   enterText,
   getLayer,
   pressTool,
@@ -112,7 +113,10 @@ test('the handles resize and rotate with one finger', async ({ page }) => {
   const quarterTurn = { x: center.x - (handle.y - center.y), y: center.y + (handle.x - center.x) };
   await dragFingers(page, [handle], [quarterTurn]);
   await pressTool(page, 'Rotate');
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '90°');
+  await expect(page.getByRole('slider', { name: 'Rotate' })).toHaveAttribute(
+    'aria-valuetext',
+    '90°',
+  );
 });
 
 test('a pinch beyond the print area is rejected with a message', async ({ page }) => {
@@ -129,6 +133,26 @@ test('a pinch beyond the print area is rejected with a message', async ({ page }
   await expect
     .poll(async () => Math.abs((await getBox(getLayer(page))).width - area.width))
     .toBeLessThan(2);
+});
+
+test('a pinch and a drag on the crop frame reframe the photo', async ({ page }) => {
+  await pressButton(page, 'Delete layer');
+  await addLibraryPhoto(page);
+  await pressTool(page, 'Crop');
+  const stage = page.getByRole('img', { name: 'Crop frame' });
+  const center = await getCenter(stage);
+
+  await dragFingers(
+    page,
+    getFingerPair(center, { x: 80, y: 0 }),
+    getFingerPair(center, { x: 40, y: 0 }),
+  );
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '200%');
+  await dragBy(stage, { x: -150, y: 0 });
+
+  expect((await saveDesign(page, 'Cropped')).front?.layers).toMatchObject([
+    { crop: { x: 0, y: expect.closeTo(0.25), w: expect.closeTo(0.5), h: expect.closeTo(0.5) } },
+  ]);
 });
 
 test('with 20 layers a gesture causes no React commit or dispatch until it ends', async ({

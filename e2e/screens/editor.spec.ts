@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createUser } from '../support/api';
+import { createUser, getCatalogue } from '../support/api';
 import { fillField, openApp, openTab, pressButton } from '../support/app';
 import {
   chooseOption,
@@ -67,7 +67,7 @@ test('image panels', async ({ page }) => {
   await captureEditor(page, 'adjust');
   await pressButton(page, 'Undo');
   await pressTool(page, 'Cut out');
-  await page.touchscreen.tap(center.x, center.y - 60);
+  await page.touchscreen.tap(center.x, center.y - 35);
   await captureEditor(page, 'cutout');
 });
 
@@ -84,4 +84,16 @@ test('text entry and its warnings', async ({ page }) => {
   await captureEditor(page, 'longest-text-low-contrast');
   await pressButton(page, 'Save');
   await captureEditor(page, 'print-check');
+});
+
+test('a photo that cannot be downloaded', async ({ page }) => {
+  const { templates } = await getCatalogue();
+  const photo = templates[0]?.front.layers.find(layer => layer.type === 'image');
+  await page.route(`**${photo?.imageUrl}`, route => route.abort());
+  await openTemplate(page);
+  await expect(page.getByText("Some layers didn't load.")).toBeVisible();
+  await captureScreen(page, 'editor-load-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await expect(page.getByText("Some layers didn't load.")).toBeHidden();
 });

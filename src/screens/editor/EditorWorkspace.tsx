@@ -1,10 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIDE_NAMES } from '../../artwork/types';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useSceneAssets } from '../../hooks/useSceneAssets';
 import { checkLayerCapacity } from '../../store/editorLayerThunks';
@@ -15,12 +13,13 @@ import { AddPhotoSheet } from '../create/AddPhotoSheet';
 import { SaveDialog } from '../save/SaveDialog';
 import { EditorCanvas } from './canvas/EditorCanvas';
 import { EditorHeader, TextEntryHeader } from './EditorHeader';
-import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
+import { EditorToolbar } from './EditorToolbar';
 import { PANEL_HEIGHT } from './panels/panelLayout';
 import { ToolPanel } from './panels/ToolPanel';
 import { TEXT_ENTRY_HEIGHT, TextEntryField } from './TextEntryField';
 import type { Tool } from './tools';
 import { useActiveTool } from './useActiveTool';
+import { useDockHeight } from './useDockHeight';
 import { usePrintFindings } from './usePrintFindings';
 import { useTextEntry } from './useTextEntry';
 
@@ -41,12 +40,10 @@ export function EditorWorkspace({ design, startWithText }: EditorWorkspaceProps)
   const typing = useTextEntry(design, startWithText);
   const [overlay, setOverlay] = useState<'addPhoto' | 'save' | null>(null);
 
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
-  const restingDockHeight = PANEL_HEIGHT + TOOLBAR_HEIGHT + useBottomPadding();
-  const raisedDockHeight = keyboardHeight + (typing.entry ? TEXT_ENTRY_HEIGHT : PANEL_HEIGHT);
-  const dockHeight = overlay ? restingDockHeight : Math.max(restingDockHeight, raisedDockHeight);
-
-  const hasBackAction = useIsFocused() && !overlay && !!(typing.entry ?? selectedLayer);
+  const isOnTop = useIsFocused() && !overlay;
+  const inputHeight = typing.entry ? TEXT_ENTRY_HEIGHT : PANEL_HEIGHT;
+  const dockHeight = useDockHeight(isOnTop ? inputHeight : null);
+  const hasBackAction = isOnTop && !!(typing.entry ?? selectedLayer);
   useBackButton(hasBackAction, typing.entry ? typing.finishEntry : () => tools.openLayer(null));
 
   function pressTool(tool: Tool): void {
@@ -90,7 +87,7 @@ export function EditorWorkspace({ design, startWithText }: EditorWorkspaceProps)
         onSelectLayer={typing.entry ? typing.finishEntry : tools.openLayer}
         onPressTool={pressTool}
       />
-      <View style={{ height: dockHeight }}>
+      <View testID="editor-dock" style={{ height: dockHeight }}>
         {typing.entry ? (
           <TextEntryField entry={typing.entry} onChangeText={typing.changeText} />
         ) : (

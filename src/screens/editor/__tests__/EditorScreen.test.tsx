@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createEditorStore } from '../../../testing/editorStore';
 import { createPhoto, createText } from '../../../testing/layers';
 import { renderScreen } from '../../../testing/renderScreen';
 import { EditorScreen } from '../EditorScreen';
 import { PrintCheckList } from '../PrintCheckList';
+import { TEXT_ENTRY_HEIGHT } from '../TextEntryField';
 
 const sendEvent = (...parameters) => act(async () => fireEvent(...parameters));
 const pressButton = name => sendEvent(screen.getByRole('button', { name }), 'press');
@@ -98,6 +100,25 @@ describe('text entry', () => {
     await typeText('W');
 
     expect(getLayers()[0].fontSize).toBe(64);
+  });
+
+  test('the field rises above the keyboard', async () => {
+    await renderEditor([], { startWithText: true });
+    const { calls } = KeyboardEvents.addListener.mock;
+    const [, showKeyboard] = calls.findLast(([name]) => name === 'keyboardWillShow');
+
+    await act(async () => showKeyboard({ height: 336 }));
+
+    expect(screen.getByTestId('editor-dock')).toHaveStyle({ height: 336 + TEXT_ENTRY_HEIGHT });
+  });
+
+  test('Android back ends typing and keeps the text', async () => {
+    const { services } = await renderEditor([], { startWithText: true });
+    await typeText('Hi');
+
+    await act(async () => services.interceptBackButton.mock.lastCall[0]());
+
+    expect(screen.getByRole('button', { name: 'Hi' })).toBeSelected();
   });
 
   test('Done is disabled while the text is too long', async () => {

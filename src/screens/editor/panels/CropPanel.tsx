@@ -15,7 +15,8 @@ import { Slider } from '../../../components/Slider';
 import type { ImageLayer } from '../../../services/api/generatedApi';
 import { changeLayer } from '../../../store/editorLayerThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import { spacing } from '../../../theme/tokens';
+import { colors, spacing } from '../../../theme/tokens';
+import { CompactText } from '../CompactText';
 import { panelStyles } from './panelLayout';
 import { TileButton } from './TileButton';
 
@@ -30,11 +31,11 @@ export function CropPanel({ layer }: { layer: ImageLayer }) {
     dispatch(changeLayer(layer.id, changes, groupKey));
 
   const isSquareOnly = requiresSquareCrop(layer.shape);
-  const square = { [t('editor.crop.square')]: 1 };
-  const original = { [t('editor.crop.original')]: layer.imageWidth / layer.imageHeight };
-  const ratios: Record<string, number> = isSquareOnly
-    ? square
-    : { ...original, ...square, ...FIXED_RATIOS };
+  const ratios: Record<string, number> = {
+    [t('editor.crop.original')]: layer.imageWidth / layer.imageHeight,
+    [t('editor.crop.square')]: 1,
+    ...FIXED_RATIOS,
+  };
   const { width, height } = getCropSize(layer);
   const [selectedLabel = ''] =
     Object.entries(ratios).find(
@@ -49,13 +50,21 @@ export function CropPanel({ layer }: { layer: ImageLayer }) {
 
   return (
     <View style={panelStyles.panel}>
-      <ChipRow
-        label={t('editor.crop.ratio')}
-        options={Object.keys(ratios).map(label => ({ value: label, label }))}
-        value={selectedLabel}
-        onChange={label => applyChanges({ crop: getCropForAspectRatio(layer, ratios[label] ?? 1) })}
-        paddingHorizontal={spacing.md}
-      />
+      {isSquareOnly ? (
+        <CompactText color={colors.hint} numberOfLines={2} style={panelStyles.inset}>
+          {t('editor.crop.squareOnly')}
+        </CompactText>
+      ) : (
+        <ChipRow
+          label={t('editor.crop.ratio')}
+          options={Object.keys(ratios).map(label => ({ value: label, label }))}
+          value={selectedLabel}
+          onChange={label =>
+            applyChanges({ crop: getCropForAspectRatio(layer, ratios[label] ?? 1) })
+          }
+          paddingHorizontal={spacing.md}
+        />
+      )}
       <Slider
         label={t('editor.crop.zoom')}
         value={zoom}
