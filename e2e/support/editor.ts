@@ -10,8 +10,9 @@ export function getLayer(page: Page, name?: string): Locator {
     .and(page.getByTestId('editor-canvas-layer'));
 }
 
+/** Clicks, because Chromium drops a tap that follows a fast drag as the end of a fling. */
 export async function pressTool(page: Page, name: string): Promise<void> {
-  await page.getByRole('toolbar').getByRole('button', { name, exact: true }).tap();
+  await page.getByRole('toolbar').getByRole('button', { name, exact: true }).click();
 }
 
 /** Chooses a font, colour, effect, filter, shape or side. */

@@ -3,7 +3,7 @@ import type { Point, Size } from '../../src/artwork/math';
 
 const MOVE_STEP_COUNT = 5;
 
-export interface Touches {
+interface Touches {
   /** Moves each finger in a straight line to its point. */
   moveTo(...points: Point[]): Promise<void>;
   release(): Promise<void>;

@@ -4,7 +4,7 @@ export const DARK_INK = '#1D1F23';
 export const LIGHT_INK = '#FFFFFF';
 
 /** sRGB channels in [0, 255]. */
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
 
 export function parseHexColor(hex: string): Rgb {
   const value = parseInt(hex.slice(1, 7), 16);

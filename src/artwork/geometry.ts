@@ -22,7 +22,7 @@ export interface Bounds {
 }
 
 /** Returns the size of the axis-aligned box around `frame`. */
-export function getRotatedSize({ width, height, rotation }: Frame): Size {
+function getRotatedSize({ width, height, rotation }: Frame): Size {
   'worklet';
   const cosine = Math.abs(Math.cos(toRadians(rotation)));
   const sine = Math.abs(Math.sin(toRadians(rotation)));

@@ -12,7 +12,7 @@ const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 /** In em. Keeps the arc of text with no advance (a lone mark) finite. */
 const MIN_RADIUS = 0.01;
 
-export type TextProperties = Pick<
+type TextProperties = Pick<
   TextLayer,
   | 'text'
   | 'fontId'
@@ -24,7 +24,7 @@ export type TextProperties = Pick<
   | 'outlineWidth'
 >;
 
-export interface TextLayout extends Pick<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'> {
+interface TextLayout extends Pick<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'> {
   /** The length of the longest line's baseline. */
   advanceWidth: number;
   /** The middle of the first baseline, from the centre of the ink. */

@@ -34,7 +34,7 @@ export const TOOL_ICONS = {
 
 export type Tool = keyof typeof TOOL_ICONS;
 /** A tool that acts when it is pressed. Every other tool shows a panel. */
-export type CommandTool = 'addText' | 'addPhoto' | 'shirt' | 'editText' | 'done';
+type CommandTool = 'addText' | 'addPhoto' | 'shirt' | 'editText' | 'done';
 export type PanelTool = Exclude<Tool, CommandTool>;
 
 /** What the toolbar edits: the whole side, or the selected layer. */
