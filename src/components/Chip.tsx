@@ -7,18 +7,20 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   selected: boolean;
+  /** Shares the row's width with its siblings, instead of fitting its label. */
+  fill?: boolean;
 }
 
-export function Chip({ label, selected, style, ...props }: ChipProps) {
+export function Chip({ label, selected, fill, style, ...props }: ChipProps) {
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
       aria-label={label}
       {...props}
-      style={[styles.target, style]}
+      style={[styles.target, fill && styles.fillTarget, style]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, fill && styles.fillChip, selected && styles.selected]}>
         <Text
           variant="small"
           weight="medium"
@@ -73,5 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.chip,
   },
+  fillTarget: { flexGrow: 1 },
+  fillChip: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.chipSelected },
 });

@@ -26,7 +26,11 @@ export function useFormSubmit<Values extends FieldValues>(
       const error = toApiError(cause);
       const entries = Object.entries(error.fieldErrors ?? {}).filter(([name]) => name in values);
       for (const [name, message] of entries) {
-        form.setError(name as FieldPath<Values>, { message });
+        form.setError(
+          name as FieldPath<Values>,
+          { message },
+          { shouldFocus: name === entries[0]?.[0] },
+        );
       }
       if (entries.length === 0) {
         setFormError(error);

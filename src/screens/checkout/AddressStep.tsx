@@ -13,7 +13,6 @@ import { orderApi } from '../../services/api/orderApi';
 import { PriceSummary } from '../orders/PriceSummary';
 import { AddressFields } from './AddressFields';
 import { CountryField } from './CountryField';
-import { DeliveryEstimate } from './DeliveryEstimate';
 import type { AddressForm } from './useAddressForm';
 
 interface AddressStepProps {
@@ -54,6 +53,9 @@ export function AddressStep({ checkout, orderId, quantity, address, onSubmit }: 
   const footer = (
     <>
       {formError && <Notice tone="error" title={formError.message} />}
+      {form.formState.isSubmitted && !country && (
+        <Notice tone="error" title={t('checkout.address.countryRequired')} />
+      )}
       <Button
         label={t('checkout.address.continue')}
         loading={isSubmitting}
@@ -65,19 +67,9 @@ export function AddressStep({ checkout, orderId, quantity, address, onSubmit }: 
   );
   return (
     <FormLayout footer={footer}>
-      <CountryField
-        countries={checkout.countries}
-        country={country}
-        wasSubmitted={form.formState.isSubmitted}
-        onSelect={selectCountry}
-      />
+      <CountryField countries={checkout.countries} country={country} onSelect={selectCountry} />
       <AddressFields form={form} rules={rules} onSubmit={submitAddress} />
-      {country && quote && (
-        <>
-          <PriceSummary quote={quote} countryName={country.name} />
-          <DeliveryEstimate quote={quote} />
-        </>
-      )}
+      {country && quote && <PriceSummary quote={quote} countryName={country.name} />}
       {!quote && quoteQuery.isFetching && (
         <View role="progressbar" aria-label={t('checkout.address.loadingPrice')}>
           <Skeleton style={styles.priceSkeleton} />

@@ -19,7 +19,11 @@ const UNAVAILABLE_CODES = ['design_not_found', 'product_unavailable'];
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const { t } = useTranslation();
   const { designId, orderId, choices } = route.params;
-  const checkoutQuery = orderApi.endpoints.getCheckout.useQuery({ designId, orderId });
+  // A refetch in the background could replace the design after the buyer has looked at it.
+  const checkoutQuery = orderApi.endpoints.getCheckout.useQuery(
+    { designId, orderId },
+    { refetchOnReconnect: false },
+  );
   const orderQuery = useOrder(orderId);
 
   if (checkoutQuery.currentData && (!orderId || orderQuery.currentData)) {

@@ -13,11 +13,10 @@ import { ChoiceSheet } from './ChoiceSheet';
 interface CountryFieldProps {
   countries: Country[];
   country: Country | undefined;
-  wasSubmitted: boolean;
   onSelect: (countryCode: string) => void;
 }
 
-export function CountryField({ countries, country, wasSubmitted, onSelect }: CountryFieldProps) {
+export function CountryField({ countries, country, onSelect }: CountryFieldProps) {
   const { t } = useTranslation();
   const [isListVisible, setIsListVisible] = useState(false);
   const choices = useMemo(() => {
@@ -33,12 +32,8 @@ export function CountryField({ countries, country, wasSubmitted, onSelect }: Cou
   }, [countries, t]);
 
   const name = country?.name ?? t('checkout.address.chooseCountry');
-  let error: string | undefined;
-  if (country && !country.shippingAvailable) {
-    error = t('checkout.address.shippingUnavailable');
-  } else if (!country && wasSubmitted) {
-    error = t('checkout.address.countryRequired');
-  }
+  const error =
+    country && !country.shippingAvailable ? t('checkout.address.shippingUnavailable') : undefined;
   return (
     <FieldLayout label={t('checkout.address.country')} error={error}>
       <Touchable

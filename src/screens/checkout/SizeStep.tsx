@@ -98,11 +98,11 @@ export function SizeStep({
             {sizeChart.map(entry => (
               <Chip
                 key={entry.size}
+                fill
                 label={entry.size}
                 selected={entry === measurement}
                 testID={`checkout-size-${entry.size}`}
                 onPress={() => selectSize(entry.size)}
-                style={styles.chip}
               />
             ))}
           </View>
@@ -163,7 +163,6 @@ const styles = StyleSheet.create({
   price: { alignItems: 'flex-end', gap: spacing.xs },
   sizeField: { marginTop: -spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  chip: { flexGrow: 1, maxWidth: 96 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xl },
   continueButton: { flexGrow: 1 },
 });

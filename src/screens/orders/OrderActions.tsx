@@ -57,7 +57,7 @@ export function OrderActions({ order }: { order: OrderSummary }) {
     <Footer style={styles.footer}>
       {(status === 'pending_payment' || status === 'paid') && (
         <Button
-          variant="outline"
+          variant={status === 'paid' ? 'text' : 'outline'}
           label={t('orders.actions.cancel')}
           testID="order-button-cancel"
           onPress={() => requireSignIn(() => setDialog('cancel'))}
