@@ -1,8 +1,8 @@
 from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from inkloom.schemas import SINGLE_LINE_TEXT, RequestModel, ResponseModel, normalize_line
+from inkloom.schemas import SINGLE_LINE_TEXT, RequestModel, ResponseModel
 
 CountryCode = Annotated[
     str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True), SINGLE_LINE_TEXT
@@ -10,7 +10,8 @@ CountryCode = Annotated[
 RequiredLine = Annotated[str, StringConstraints(min_length=1, max_length=100), SINGLE_LINE_TEXT]
 OptionalLine = Annotated[
     Annotated[str, StringConstraints(max_length=100)] | None,
-    BeforeValidator(lambda value: None if normalize_line(value) == "" else normalize_line(value)),
+    SINGLE_LINE_TEXT,
+    AfterValidator(lambda line: line or None),
 ]
 FieldLabel = Literal[
     "area",

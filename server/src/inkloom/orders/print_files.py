@@ -14,6 +14,6 @@ async def ensure_print_files(storage: Storage, order: Order) -> dict[SideName, s
     for name, key in keys.items():
         if key not in existing_keys:
             scene = sides[name].scene
-            assets = await storage.read_files(list_asset_keys(scene, for_print=True))
+            assets = storage.map_files(list_asset_keys(scene, for_print=True))
             await storage.write_file(key, render_print_file(scene, assets))
     return keys
