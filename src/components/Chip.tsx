@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../theme/tokens';
 import type { SelectionProps } from './selection';
@@ -43,9 +44,18 @@ export function ChipRow<Value extends string>({
   onChange,
   paddingHorizontal = spacing.lg,
 }: SelectionProps<Value> & { paddingHorizontal?: number }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isFirstSelected = value === options[0]?.value;
+  // An empty state's action can select the first chip while it is out of view.
+  useEffect(() => {
+    if (isFirstSelected) {
+      scrollRef.current?.scrollTo({ x: 0 });
+    }
+  }, [isFirstSelected]);
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

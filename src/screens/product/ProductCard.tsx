@@ -6,13 +6,15 @@ import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useCachedImage } from '../../hooks/useCachedImage';
+import type { StyleColor } from '../../services/api/generatedApi';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { formatPrice } from '../../translations/format';
 import type { Product } from './products';
 
 interface ProductCardProps {
   product: Product;
-  colorId: string;
+  color: StyleColor;
   sideName: SideName;
   selected: boolean;
   onSelect: (styleId: string) => void;
@@ -20,13 +22,15 @@ interface ProductCardProps {
 
 export const ProductCard = memo(function ProductCard({
   product: { style, brandName, document },
-  colorId,
+  color,
   sideName,
   selected,
   onSelect,
 }: ProductCardProps) {
   const { t } = useTranslation();
   const price = formatPrice(style.basePrice, style.currency);
+  // Without its mock-up, as when offline, the design is shown on the shirt's colour.
+  const { hasFailed } = useCachedImage(color[`${sideName}ThumbUrl`]);
   return (
     <Touchable
       role="radio"
@@ -36,10 +40,10 @@ export const ProductCard = memo(function ProductCard({
       style={styles.card}
     >
       <DocumentThumbnail
-        document={{ ...document, colorId }}
+        document={{ ...document, colorId: color.id }}
         sideName={sideName}
         zoom={0.96}
-        style={styles.tile}
+        style={[styles.tile, hasFailed && { backgroundColor: color.hex }]}
       >
         {selected && <SelectionMark />}
       </DocumentThumbnail>
@@ -51,7 +55,12 @@ export const ProductCard = memo(function ProductCard({
       >
         {style.name}
       </Text>
-      <Text variant="caption" color={colors.hint} numberOfLines={2}>
+      <Text
+        variant="caption"
+        color={colors.hint}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {brandName}
       </Text>
       <Text variant="caption" weight="medium" color={colors.textSecondary}>

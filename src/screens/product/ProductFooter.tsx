@@ -45,7 +45,7 @@ export function ProductFooter({ shirt, color }: { shirt: Style; color: StyleColo
         <Text
           variant="caption"
           color={colors.hint}
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {t('product.summary', { style: shirt.name, color: color.name })}

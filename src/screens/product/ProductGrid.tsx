@@ -3,6 +3,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { useCatalogue } from '../../hooks/useCatalogue';
@@ -11,6 +12,8 @@ import { filterProducts, type ProductFilter } from './ProductFilters';
 import type { Product } from './products';
 
 const COLUMN_COUNT = 3;
+/** On a shorter screen the empty state's icon would push its button out of view. */
+const MIN_ICON_SCREEN_HEIGHT = 800;
 
 interface ProductGridProps {
   products: Product[];
@@ -22,13 +25,14 @@ interface ProductGridProps {
 export function ProductGrid({ products, filter, renderCard, onShowAllBrands }: ProductGridProps) {
   const { t } = useTranslation();
   const brand = useCatalogue().brandsById.get(filter.brandId);
+  const { height } = useSafeAreaFrame();
   const matchingProducts = filterProducts(products, filter);
 
   if (matchingProducts.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
         <EmptyState
-          icon={Shirt}
+          icon={height >= MIN_ICON_SCREEN_HEIGHT ? Shirt : undefined}
           title={t(`product.empty.${filter.gender}`)}
           message={
             brand ? t('product.empty.brand', { brand: brand.name }) : t('product.empty.catalogue')

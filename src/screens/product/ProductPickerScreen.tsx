@@ -62,7 +62,7 @@ function ProductPicker({ design }: { design: OpenDesign }) {
         renderCard={product => (
           <ProductCard
             product={product}
-            colorId={findClosestColor(product.colors, preferredColor).id}
+            color={findClosestColor(product.colors, preferredColor)}
             sideName={getPreviewSideName(design)}
             selected={product === selectedProduct}
             onSelect={setStyleId}
