@@ -16,6 +16,7 @@ from PIL import Image
 from inkloom.media.images import encode_image, ingest_image
 from inkloom.rendering.bounds import validate_layers
 from inkloom.rendering.outputs import PREVIEW_SCALE, list_asset_keys, render_print_file
+from inkloom.rendering.pixels import convert_to_pillow
 from inkloom.rendering.scene import Rectangle
 from inkloom.rendering.side import render_side
 from tools.effects.scenes import build_scene, ingest_starter_photo, read_starter_photo
@@ -47,16 +48,16 @@ def render_request(request, output_path):
         output_path.with_name(f"{image_id}.webp").write_bytes(image.editor_copy)
     print_area = Rectangle(**request["printArea"])
     scene, assets = build_scene(layers, images, request["side"]["filterId"], print_area)
-    pixels = render_side(scene, assets, request.get("scale", PREVIEW_SCALE))
-    pixels.tofile(output_path.with_suffix(".preview"))
-    height, width, _ = pixels.shape
+    scale = request.get("scale", PREVIEW_SCALE)
+    preview = convert_to_pillow(render_side(scene, assets, scale))
+    output_path.with_suffix(".preview").write_bytes(preview.tobytes())
     if "scale" not in request:
-        downscaled = downscale_print_file(scene, assets, (width, height))
+        downscaled = downscale_print_file(scene, assets, preview.size)
         output_path.with_suffix(".print").write_bytes(downscaled.tobytes())
     return {
-        "width": width,
-        "height": height,
-        "scale": request.get("scale", PREVIEW_SCALE),
+        "width": preview.width,
+        "height": preview.height,
+        "scale": scale,
         "layerSizes": validate_layers(scene, assets),
     }
 

@@ -64,3 +64,11 @@ def test_text_without_ink_is_rejected():
     scene, assets = build_glyph_scene(fontId="pacifico", glyphId=PACIFICO_SPACE_GLYPH_ID)
 
     assert get_error_code(scene, assets) == "text_empty"
+
+
+def test_2000_large_stacked_glyphs_are_rejected():
+    scene, assets = build_text_scene(
+        y=300, fontSize=200, glyphs=create_text_layer()["glyphs"] * 2000
+    )
+
+    assert get_error_code(scene, assets) == "text_too_complex"

@@ -28,7 +28,7 @@ FIRST_PRESETS = {row.shader_id: row.id for row in reversed(EFFECT_ROWS) if row.s
 
 def render_photo(size, effect_id=None, filter_id=None):
     scene, assets = build_effect_scene(ingest_starter_photo("colosseum"), effect_id, filter_id)
-    return render_side(scene, assets, size / PRINT_AREA.w)
+    return np.asarray(convert_to_pillow(render_side(scene, assets, size / PRINT_AREA.w)))
 
 
 def render_band(size, effect_id, *, for_print=False):
@@ -36,7 +36,7 @@ def render_band(size, effect_id, *, for_print=False):
     scene, assets = build_effect_scene(ingest_starter_photo("colosseum"), effect_id)
     scene.print_area.h /= 10
     scene.layers[0].y = scene.print_area.h / 2
-    return render_side(scene, assets, size / PRINT_AREA.w, for_print=for_print)
+    return convert_to_pillow(render_side(scene, assets, size / PRINT_AREA.w, for_print=for_print))
 
 
 def find_similar_pairs(renderings):
@@ -77,9 +77,9 @@ def test_each_of_the_8_filters_differs_from_the_original_and_from_every_other():
 
 @pytest.mark.parametrize("effect_id", FIRST_PRESETS.values(), ids=FIRST_PRESETS)
 def test_shader_looks_the_same_at_print_size(effect_id):
-    preview = render_band(600, effect_id).astype(np.int16)
+    preview = np.asarray(render_band(600, effect_id), np.int16)
 
-    printed = np.asarray(convert_to_pillow(render_band(3600, effect_id, for_print=True)).reduce(6))
+    printed = np.asarray(render_band(3600, effect_id, for_print=True).reduce(6))
 
     is_inked = (preview[..., 3] > 0) | (printed[..., 3] > 0)
     assert np.abs(preview - printed)[is_inked].mean(axis=0).max() <= PRINT_TOLERANCE

@@ -90,6 +90,14 @@ def test_transparent_image_is_transparent_in_the_print_file(print_file):
     assert print_file.getpixel((2700, 2400)) == (0, 0, 0, 0)
 
 
+def test_translucent_ink_keeps_its_colour_in_the_print_file():
+    image = ingest_image(encode_image(Image.new("RGBA", (99, 9), (*BLUE, 128)), "PNG"))
+
+    content = render_print_file(*build_scene([create_photo_layer()], {"photo": image}))
+
+    assert open_image(content).getpixel((1800, 2400)) == pytest.approx((*BLUE, 128), abs=2)
+
+
 def test_transparent_image_shows_the_shirt_in_the_preview(banner_scene):
     preview = render_on_yellow_shirt(*banner_scene)
 

@@ -5,7 +5,7 @@ import skia
 from numpy.typing import NDArray
 from PIL import Image
 
-# Rows of premultiplied RGBA.
+# Rows of RGBA with straight alpha, as PNG stores them. Skia draws it as fast as premultiplied.
 Pixels = NDArray[np.uint8]
 
 
@@ -14,13 +14,13 @@ def create_pixels(width: int, height: int) -> Pixels:
 
 
 def create_surface(pixels: Pixels) -> skia.Surface:
-    return skia.Surface(pixels, skia.kRGBA_8888_ColorType, skia.kPremul_AlphaType)
+    return skia.Surface(pixels, skia.kRGBA_8888_ColorType, skia.kUnpremul_AlphaType)
 
 
 def convert_to_skia(pixels: Pixels) -> skia.Image:
-    return skia.Image.fromarray(pixels, skia.kRGBA_8888_ColorType, skia.kPremul_AlphaType)
+    return skia.Image.fromarray(pixels, skia.kRGBA_8888_ColorType, skia.kUnpremul_AlphaType)
 
 
 def convert_to_pillow(pixels: Pixels) -> Image.Image:
-    height, width, _ = pixels.shape
-    return Image.frombytes("RGBa", (width, height), pixels)
+    """Return a premultiplied image, which Pillow resizes and pastes without converting."""
+    return Image.fromarray(pixels).convert("RGBa")

@@ -7,10 +7,9 @@ import struct
 from collections.abc import Iterator
 
 import numpy as np
-import skia
 from isal import isal_zlib
 
-from inkloom.rendering.pixels import Pixels, create_pixels, create_surface
+from inkloom.rendering.pixels import Pixels
 
 SIGNATURE = b"\x89PNG\r\n\x1a\n"
 BIT_DEPTH = 8
@@ -20,7 +19,7 @@ UNIT_METER = 1
 METERS_PER_INCH = 0.0254
 UP_FILTER = 2
 COMPRESSION_LEVEL = 2
-# A strip stays in the processor's cache from unpremultiplying to compressing.
+# A strip stays in the processor's cache from filtering to compressing.
 STRIP_ROW_COUNT = 32
 
 
@@ -30,25 +29,19 @@ def encode_chunk(chunk_type: bytes, data: bytes) -> bytes:
 
 
 def compress_rows(pixels: Pixels) -> Iterator[bytes]:
-    height, width, _ = pixels.shape
-    surface = create_surface(pixels)
+    rows = pixels.reshape(len(pixels), -1)
     compressor = isal_zlib.compressobj(COMPRESSION_LEVEL)
-    # Row 0 holds the last row of the previous strip, which the Up filter subtracts.
-    rows = create_pixels(width, STRIP_ROW_COUNT + 1).reshape(STRIP_ROW_COUNT + 1, -1)
     scanlines = np.full((STRIP_ROW_COUNT, 1 + rows.shape[1]), UP_FILTER, np.uint8)
-    strip_info = skia.ImageInfo.Make(
-        width, STRIP_ROW_COUNT, skia.kRGBA_8888_ColorType, skia.kUnpremul_AlphaType
-    )
-    for top in range(0, height, STRIP_ROW_COUNT):
-        rows[0] = rows[-1]
-        surface.readPixels(strip_info, rows[1:], rows.shape[1], 0, top)
-        np.subtract(rows[1:], rows[:-1], out=scanlines[:, 1:])
-        yield compressor.compress(scanlines[: height - top].data)
+    for top in range(0, len(rows), STRIP_ROW_COUNT):
+        strip = rows[top : top + STRIP_ROW_COUNT]
+        np.subtract(strip[0], rows[top - 1] if top else 0, out=scanlines[0, 1:])
+        np.subtract(strip[1:], strip[:-1], out=scanlines[1 : len(strip), 1:])
+        yield compressor.compress(scanlines[: len(strip)].data)
     yield compressor.flush()
 
 
 def encode_png(pixels: Pixels, dpi: float) -> bytes:
-    """Return `pixels` as an sRGB PNG with straight alpha."""
+    """Return `pixels` as an sRGB PNG."""
     height, width, _ = pixels.shape
     density = round(dpi / METERS_PER_INCH)
     header = struct.pack(">IIBBxxx", width, height, BIT_DEPTH, COLOR_TYPE_RGBA)

@@ -12,6 +12,8 @@ from inkloom.rendering.scene import Assets, SideScene
 from inkloom.rendering.shaders import parse_color
 
 OUTLINE_EM_SIZE = 1000
+# In mock-up pixels, for one layer. Stacked glyphs beyond it take minutes to draw.
+MAX_CONTOUR_LENGTH = 1_000_000
 # The default manager scans the system's fonts, which no design uses.
 FONT_MANAGER = skia.FontMgr.New_Custom_Empty()
 
@@ -57,10 +59,23 @@ def create_glyph_runs(layer: TextLayerInput, fonts: Fonts) -> list[GlyphRun]:
     return runs
 
 
+def measure_contours(path: skia.Path) -> float:
+    measure = skia.PathMeasure(path, False)
+    length: float = measure.getLength()
+    while measure.nextContour():
+        length += measure.getLength()
+    return length
+
+
 def measure_text_layer(layer: TextLayerInput, fonts: Fonts) -> skia.Rect:
     """Return the unrotated ink box, outline included, relative to the layer's centre."""
+    runs = create_glyph_runs(layer, fonts)
+    if sum(measure_contours(run.path) for run in runs) > MAX_CONTOUR_LENGTH:
+        raise InvalidInputError(
+            "text_too_complex", "Some text is too detailed to print. Shorten it."
+        )
     ink_box = skia.Rect.MakeEmpty()
-    for run in create_glyph_runs(layer, fonts):
+    for run in runs:
         ink_box.join(run.path.computeTightBounds())
     if ink_box.isEmpty():
         raise InvalidInputError("text_empty", "A text layer has nothing to print. Delete it.")
