@@ -76,7 +76,7 @@ class TextLayerInput(LayerBase):
     curve: Angle = Field(0, description="Arc of the longest line; positive arches upward.")
     outline_width: float = Field(0, ge=0, le=0.2, description="Extent beyond the fill, in em.")
     outline_color_hex: HexColor = "#FFFFFF"
-    glyphs: list[Glyph] = Field(min_length=1, max_length=MAX_GLYPH_COUNT)
+    glyphs: list[Glyph] = Field(min_length=1, max_length=MAX_GLYPH_COUNT, fail_fast=True)
 
 
 class ImageLayerInput(LayerBase):
@@ -97,4 +97,4 @@ LayerInput = Annotated[TextLayerInput | ImageLayerInput, Field(discriminator="ty
 
 class SideInput(RequestModel):
     filter_id: Identifier | None = None
-    layers: list[LayerInput] = Field(max_length=MAX_LAYER_COUNT)
+    layers: list[LayerInput] = Field(max_length=MAX_LAYER_COUNT, fail_fast=True)
