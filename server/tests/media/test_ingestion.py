@@ -96,6 +96,29 @@ def test_display_p3_is_converted_to_srgb():
     assert "icc_profile" not in image.info
 
 
+def test_display_p3_conversion_keeps_transparency():
+    patch = Image.new("RGBA", (16, 16), (200, 80, 60, 128))
+
+    image = ingest_and_open(encode_image(patch, icc_profile=create_display_p3_profile()))
+
+    assert image.getpixel((8, 8)) == pytest.approx((216, 69, 50, 128), abs=2)
+
+
+def test_unusable_profile_is_treated_as_srgb():
+    patch = Image.new("RGB", (16, 16), (200, 80, 60))
+
+    image = ingest_and_open(encode_image(patch, icc_profile=b"not a profile"))
+
+    assert image.getpixel((8, 8)) == (200, 80, 60)
+
+
+@pytest.mark.parametrize(("mode", "color"), [("1", 0), ("L", 7), ("RGB", (1, 2, 3))])
+def test_transparent_color_key_becomes_alpha(mode, color):
+    image = ingest_and_open(encode_image(Image.new(mode, (4100, 10), color), transparency=color))
+
+    assert image.getpixel((5, 5))[3] == 0
+
+
 def test_16_bit_grey_is_scaled_and_not_clipped():
     image = ingest_and_open(encode_image(Image.new("I;16", (8, 8), 32896)))
 

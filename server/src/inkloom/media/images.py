@@ -1,9 +1,12 @@
 """Normalises an image file: upright, sRGB, at most 4000 px, with alpha and without metadata."""
 
+import zlib
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from itertools import chain, product
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import Image, ImageChops, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from inkloom.errors import InvalidInputError
@@ -12,10 +15,14 @@ register_heif_opener()
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF")
 MAX_PIXEL_COUNT = 64_000_000
+# The memory that resampling needs grows with a side's length, whatever the pixel count.
+MAX_SOURCE_LONG_SIDE = 65_000
 MAX_LONG_SIDE = 4000
 EDITOR_LONG_SIDE = 1280
 AVATAR_SIZE = 320
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+# Every combination of 16 levels of each channel.
+COLOR_GRID = Image.frombytes("RGB", (64, 64), bytes(chain(*product(range(0, 256, 17), repeat=3))))
 
 
 @dataclass(frozen=True)
@@ -42,6 +49,9 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise create_pixel_count_error()
+        if max(image.size) > MAX_SOURCE_LONG_SIDE:
+            message = f"That picture is too long. The limit is {MAX_SOURCE_LONG_SIDE:,} pixels."
+            raise InvalidInputError("image_too_large", message)
         image.draft(None, fit_size(image.size, MAX_LONG_SIDE))
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
@@ -57,32 +67,46 @@ def decode_image(content: bytes) -> Image.Image:
     return image
 
 
-def convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Return RGB, or RGBA if any pixel is translucent, with empty `info`."""
-    icc_profile = image.info.get("icc_profile")
+def expand_pixels(image: Image.Image) -> Image.Image:
+    """Return 8-bit L, LA, RGB, RGBA or CMYK, with no palette and no transparent colour key."""
+    if image.mode == "CMYK":
+        return image
     if image.mode.startswith("I"):
         # `convert` clips 16-bit grey values instead of scaling them.
         image = image.point(lambda value: value / 257).convert("L")
-    alpha = image.convert("RGBA").getchannel("A") if image.has_transparency_data else None
-    image.info.pop("transparency", None)
-    if image.mode not in ("RGB", "L", "CMYK"):
-        image = image.convert("L" if image.mode in ("LA", "1") else "RGB")
-    if icc_profile:
+    color_mode = "L" if image.mode in ("1", "L", "LA") else "RGB"
+    mode = f"{color_mode}A" if image.has_transparency_data else color_mode
+    return image if image.mode == mode else image.convert(mode)
+
+
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Return RGB, or RGBA if any pixel is translucent, with empty `info`."""
+    image = expand_pixels(image)
+    if icc_profile := image.info.get("icc_profile"):
         image = apply_icc_profile(image, icc_profile)
-    image = image.convert("RGB")
-    if alpha and alpha.getextrema() != (255, 255):
-        image.putalpha(alpha)
+    is_translucent = "A" in image.mode and image.getchannel("A").getextrema() != (255, 255)
+    image = image.convert("RGBA" if is_translucent else "RGB")
     image.info.clear()
     return image
 
 
+def is_identity_transform(transform: ImageCms.ImageCmsTransform) -> bool:
+    return max(ImageChops.difference(COLOR_GRID, transform.apply(COLOR_GRID)).tobytes()) <= 1
+
+
 def apply_icc_profile(image: Image.Image, icc_profile: bytes) -> Image.Image:
+    color_mode = image.mode.removesuffix("A")
     try:
-        profile = ImageCms.ImageCmsProfile(BytesIO(icc_profile))
-        return ImageCms.profileToProfile(image, profile, SRGB_PROFILE, outputMode="RGB") or image
-    except (ImageCms.PyCMSError, OSError):
+        transform = ImageCms.buildTransform(BytesIO(icc_profile), SRGB_PROFILE, color_mode, "RGB")
+    except ImageCms.PyCMSError:
         # Viewers treat an image with an unusable profile as sRGB, so the user saw it that way.
         return image
+    if color_mode == "RGB" and is_identity_transform(transform):
+        return image
+    converted_image = transform.apply(image.convert(color_mode))
+    if "A" in image.mode:
+        converted_image.putalpha(image.getchannel("A"))
+    return converted_image
 
 
 def fit_size(size: tuple[int, int], long_side: int) -> tuple[int, int]:
@@ -101,20 +125,29 @@ def encode_image(image: Image.Image, image_format: str, **options: int) -> bytes
     return output.getvalue()
 
 
+def normalize_image(image: Image.Image) -> Image.Image:
+    return convert_to_srgb(downscale_image(expand_pixels(image), MAX_LONG_SIDE))
+
+
+def encode_original(image: Image.Image, is_lossless: bool) -> bytes:
+    if is_lossless:
+        return encode_image(image, "PNG", compress_level=1, compress_type=zlib.Z_RLE)
+    return encode_image(image, "JPEG", quality=95, subsampling=0)
+
+
 def ingest_image(content: bytes) -> IngestedImage:
     decoded = decode_image(content)
-    image = downscale_image(convert_to_srgb(decoded), MAX_LONG_SIDE)
+    image = normalize_image(decoded)
     is_lossless = image.mode == "RGBA" or decoded.format in ("PNG", "GIF")
+    # Pillow releases the GIL. `save` stores its options on the image, so each thread has its own.
+    with ThreadPoolExecutor(1) as executor:
+        original = executor.submit(encode_original, image, is_lossless)
+        editor_image = downscale_image(image, EDITOR_LONG_SIDE).copy()
+        editor_copy = encode_image(editor_image, "WEBP", quality=90, method=1)
     return IngestedImage(
-        original=(
-            encode_image(image, "PNG", compress_level=1)
-            if is_lossless
-            else encode_image(image, "JPEG", quality=95, subsampling=0)
-        ),
+        original=original.result(),
         original_extension="png" if is_lossless else "jpg",
-        editor_copy=encode_image(
-            downscale_image(image, EDITOR_LONG_SIDE), "WEBP", quality=90, method=1
-        ),
+        editor_copy=editor_copy,
         width=image.width,
         height=image.height,
     )
