@@ -4,6 +4,7 @@ import signal
 from collections.abc import Callable
 from concurrent.futures.process import BrokenProcessPool, ProcessPoolExecutor
 from functools import partial
+from importlib import import_module
 from multiprocessing import get_context
 from typing import ParamSpec, TypeVar
 
@@ -11,12 +12,15 @@ ParametersT = ParamSpec("ParametersT")
 ResultT = TypeVar("ResultT")
 
 NICE_INCREMENT = 10
+PRELOADED_MODULES = ("inkloom.designs.content", "inkloom.media.images")
 
 
 def initialize_process() -> None:
     """Leave SIGINT to the parent process, and yield the CPU to request handling."""
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     os.nice(NICE_INCREMENT)
+    for name in PRELOADED_MODULES:
+        import_module(name)
 
 
 class ProcessPool:
@@ -30,7 +34,13 @@ class ProcessPool:
         self._executor = self._create_executor() if process_count else None
 
     def _create_executor(self) -> ProcessPoolExecutor:
-        return ProcessPoolExecutor(self._process_count, get_context("spawn"), initialize_process)
+        executor = ProcessPoolExecutor(
+            self._process_count, get_context("spawn"), initialize_process
+        )
+        # Each submission starts a process, so that no request waits for its imports.
+        for _ in range(self._process_count):
+            executor.submit(os.getpid)
+        return executor
 
     async def run_function(
         self,

@@ -5,6 +5,7 @@ from secrets import token_hex
 from typing import Literal, get_args
 
 from inkloom.media.storage import Storage
+from inkloom.rendering.outputs import Preview
 
 PreviewName = Literal["front", "back", "front-thumb", "back-thumb"]
 
@@ -19,6 +20,21 @@ def get_preview_prefix(version: str) -> str:
 
 def get_preview_key(version: str, name: str) -> str:
     return f"{get_preview_prefix(version)}/{name}.webp"
+
+
+async def read_preview(storage: Storage, version: str, side_name: str) -> Preview:
+    full, thumb = await asyncio.gather(
+        storage.read_file(get_preview_key(version, side_name)),
+        storage.read_file(get_preview_key(version, f"{side_name}-thumb")),
+    )
+    return Preview(full=full, thumb=thumb)
+
+
+async def write_preview(storage: Storage, version: str, side_name: str, preview: Preview) -> None:
+    await asyncio.gather(
+        storage.write_file(get_preview_key(version, side_name), preview.full),
+        storage.write_file(get_preview_key(version, f"{side_name}-thumb"), preview.thumb),
+    )
 
 
 async def copy_previews(storage: Storage, source_version: str) -> str:

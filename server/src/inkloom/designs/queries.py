@@ -57,15 +57,21 @@ def is_after_cursor(cursor: TimeCursor | None) -> ColumnElement[bool]:
 
 
 async def get_visible_design(
-    session: AsyncSession, viewer_id: UUID | None, design_id: UUID, *, lock: bool = False
+    session: AsyncSession,
+    viewer_id: UUID | None,
+    design_id: UUID,
+    *,
+    lock: bool = False,
+    with_sides: bool = True,
 ) -> Design:
-    """Load a design with its owner and sides. `lock` defers edits until the transaction ends."""
+    """Load a design with its owner. `lock` defers edits until the transaction ends."""
     query = (
         select_visible_designs(viewer_id)
         .where(Design.id == design_id)
-        .options(undefer(Design.sides))
         .execution_options(populate_existing=True)
     )
+    if with_sides:
+        query = query.options(undefer(Design.sides))
     design: Design | None = await session.scalar(
         query.with_for_update(of=Design, key_share=True) if lock else query
     )

@@ -94,8 +94,8 @@ async def update_design(
     design_id: UUID,
     request: DesignInput,
 ) -> None:
-    await get_own_design(session, user_id, design_id)
-    content = await prepare_content(session, resources, user_id, request)
+    saved = await get_own_design(session, user_id, design_id)
+    content = await prepare_content(session, resources, user_id, request, saved)
     design = await get_own_design(session, user_id, design_id, lock=True)
     await apply_edit(session, design, request, content)
 
