@@ -2,7 +2,7 @@ from httpx import ASGITransport, AsyncClient
 
 from dev.processes import find_free_port
 from inkloom.app import create_app
-from inkloom.body_limit import MAX_JSON_BYTES
+from inkloom.body_limit import MAX_DESIGN_BYTES
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -37,7 +37,7 @@ async def test_malformed_cursor_is_refused(guest_client):
 
 
 async def test_oversized_json_is_refused(owner_client):
-    content = bytes(MAX_JSON_BYTES + 1)
+    content = bytes(MAX_DESIGN_BYTES + 1)
 
     response = await owner_client.post("/designs", content=content, headers=JSON_HEADERS)
 
@@ -47,8 +47,14 @@ async def test_oversized_json_is_refused(owner_client):
 async def test_oversized_body_without_a_length_is_refused(owner_client):
     async def generate_chunks():
         for _ in range(3):
-            yield bytes(MAX_JSON_BYTES // 2)
+            yield bytes(MAX_DESIGN_BYTES // 2)
 
     response = await owner_client.post("/designs", content=generate_chunks(), headers=JSON_HEADERS)
 
     assert response.status_code == 413
+
+
+async def test_very_long_text_is_refused_before_it_is_normalized(owner_client):
+    response = await owner_client.patch("/users/me", json={"bio": "\u0301\u0323" * 10_000})
+
+    assert response.json()["fieldErrors"] == {"bio": "That text is too long."}

@@ -5,17 +5,28 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 from inkloom.error_handler import handle_error
 from inkloom.errors import ContentTooLargeError
 
-MEBIBYTE = 1024 * 1024
+KIBIBYTE = 1024
+MEBIBYTE = 1024 * KIBIBYTE
 MAX_UPLOAD_BYTES = 10 * MEBIBYTE
-# The largest design has 40 layers of 2000 glyphs, at about 100 bytes a glyph.
-MAX_JSON_BYTES = 9 * MEBIBYTE
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+# The largest design has 10,000 glyphs, at about 100 bytes a glyph.
+MAX_DESIGN_BYTES = 2 * MEBIBYTE
+MAX_JSON_BYTES = 64 * KIBIBYTE
+MULTIPART_OVERHEAD_BYTES = 64 * KIBIBYTE
 
 
 def create_size_error(max_bytes: int) -> ContentTooLargeError:
-    return ContentTooLargeError(
-        "content_too_large", f"That's too large to send. The limit is {max_bytes // MEBIBYTE} MB."
+    limit = (
+        f"{max_bytes // MEBIBYTE} MB" if max_bytes >= MEBIBYTE else f"{max_bytes // KIBIBYTE} KB"
     )
+    return ContentTooLargeError(
+        "content_too_large", f"That's too large to send. The limit is {limit}."
+    )
+
+
+def get_max_body_bytes(path: str) -> int:
+    if path == "/media":
+        return MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
+    return MAX_DESIGN_BYTES if path.startswith("/designs") else MAX_JSON_BYTES
 
 
 class BodyLimitMiddleware:
@@ -28,8 +39,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
         request = Request(scope)
-        is_upload = scope["path"] == "/media"
-        max_bytes = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES if is_upload else MAX_JSON_BYTES
+        max_bytes = get_max_body_bytes(scope["path"])
         if int(request.headers.get("content-length", 0)) > max_bytes:
             response = await handle_error(request, create_size_error(max_bytes))
             return await response(scope, receive, send)

@@ -8,6 +8,9 @@ from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
 
+# Above the limit of every field. NFC takes quadratic time on a run of combining marks.
+MAX_RAW_TEXT_LENGTH = 4000
+
 
 class RequestModel(BaseModel):
     """A camelCase JSON object. Fields with a default are optional."""
@@ -39,6 +42,8 @@ def normalize_text(value: object) -> object:
     """
     if not isinstance(value, str):
         return value
+    if len(value) > MAX_RAW_TEXT_LENGTH:
+        raise ValueError("That text is too long.")
     text = "\n".join(value.replace("\t", " ").splitlines())
     text = "".join(
         character

@@ -24,7 +24,7 @@ from inkloom.accounts.schemas import (
     SocialStartRequest,
 )
 from inkloom.errors import InvalidInputError, ServiceUnavailableError, UnauthorizedError
-from inkloom.schemas import normalize_line
+from inkloom.schemas import MAX_RAW_TEXT_LENGTH, normalize_line
 from inkloom.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -70,7 +70,7 @@ async def get_or_create_user_id(
 ) -> UUID:
     if identity := await session.get(Identity, (issuer, claims["sub"])):
         return identity.user_id
-    display_name = str(normalize_line(name))[:MAX_NAME_LENGTH].strip()
+    display_name = str(normalize_line(name[:MAX_RAW_TEXT_LENGTH]))[:MAX_NAME_LENGTH].strip()
     user = User(
         id=uuid4(),
         email=None if claims.get("email_verified") in (False, "false") else claims.get("email"),
