@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { Trans, useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
@@ -13,6 +14,7 @@ import type { UnavailableReason } from './useCameraAccess';
 
 const RECOVERY_ICONS = { denied: Settings, missing: LibraryBig, failed: RotateCw };
 const SETTINGS_STEPS = ['open', 'enable', 'return'] as const;
+const MIN_HEIGHT_FOR_ICON_AND_STEPS = 700;
 
 interface CameraUnavailableProps {
   reason: UnavailableReason;
@@ -28,15 +30,17 @@ export function CameraUnavailable({
   onOpenAlbum,
 }: CameraUnavailableProps) {
   const { t } = useTranslation();
+  const isShortScreen = useSafeAreaFrame().height < MIN_HEIGHT_FOR_ICON_AND_STEPS;
+  const hasSteps = reason === 'denied';
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
-          icon={CameraOff}
+          icon={hasSteps && isShortScreen ? undefined : CameraOff}
           title={t(`create.camera.${reason}.title`)}
           message={t(`create.camera.${reason}.message`)}
         >
-          {reason === 'denied' && <SettingsSteps />}
+          {hasSteps && <SettingsSteps />}
         </EmptyState>
       </ScrollView>
       <View style={styles.actions}>
@@ -83,7 +87,7 @@ function SettingsSteps() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  actions: { gap: spacing.md, paddingHorizontal: spacing.md },
+  actions: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   steps: {
     width: '100%',
     maxWidth: 280,

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../components/Header';
@@ -12,11 +14,14 @@ import { TemplateSection } from './TemplateSection';
 export function CreateScreen() {
   const { t } = useTranslation();
   const accountId = useAppSelector(selectOpenAccountId);
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
+  useScrollToTop(scrollRef);
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Create')} />
-      <ScrollView>
-        <DraftSection key={accountId} />
+      <ScrollView ref={scrollRef}>
+        <DraftSection key={accountId} onLatestDraftChange={scrollToTop} />
         <View style={styles.sections}>
           <SourceSection />
           <TemplateSection />

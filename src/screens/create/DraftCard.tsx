@@ -8,7 +8,7 @@ import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import type { PersistentDraft } from '../../store/draftsSlice';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 import { getCoverSide } from './draftSummary';
 
 const MINUTE_MS = 60_000;
@@ -54,7 +54,11 @@ export function DraftCard({
         <Text variant="caption" color={colors.hint}>
           {t(draft.designId ? 'create.drafts.editedSaved' : 'create.drafts.edited', { time })}
         </Text>
-        <Text variant={isLongTitle ? 'subheading' : 'heading'} numberOfLines={2}>
+        <Text
+          variant={isLongTitle ? 'subheading' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ import { useFocusedDrafts } from './useFocusedDrafts';
 
 const CARD_GAP = spacing.sm;
 
-export function DraftSection() {
+export function DraftSection({ onLatestDraftChange }: { onLatestDraftChange: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const frameWidth = useSafeAreaFrame().width;
@@ -23,6 +23,11 @@ export function DraftSection() {
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
   // The draft outlives `visible`, so that the dialog keeps its text while it closes.
   const [confirmation, setConfirmation] = useState<{ draft: Draft; visible: boolean }>();
+
+  const latestEditTime = drafts[0]?.updatedAt;
+  useEffect(() => {
+    onLatestDraftChange();
+  }, [latestEditTime, onLatestDraftChange]);
 
   // With several drafts, the edge of the next card shows that the row scrolls.
   const cardWidth = frameWidth - 2 * spacing.lg - (drafts.length > 1 ? spacing.lg : 0);

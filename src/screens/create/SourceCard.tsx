@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
-export interface SourceCardProps extends Pick<TouchableProps, 'style' | 'testID'> {
+export interface SourceCardProps extends Pick<TouchableProps, 'testID'> {
   icon: IconGlyph;
   label: string;
   description: string;
@@ -12,14 +12,7 @@ export interface SourceCardProps extends Pick<TouchableProps, 'style' | 'testID'
   onPress: () => void;
 }
 
-export function SourceCard({
-  icon,
-  label,
-  description,
-  loading,
-  style,
-  ...props
-}: SourceCardProps) {
+export function SourceCard({ icon, label, description, loading, ...props }: SourceCardProps) {
   return (
     <Touchable
       aria-label={label}
@@ -27,7 +20,7 @@ export function SourceCard({
       accessibilityHint={description}
       disabled={loading}
       {...props}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <View style={styles.iconCircle}>
         {loading ? (
@@ -54,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md - 1,
+    paddingRight: spacing.xs,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     borderRadius: radii.md,

@@ -36,6 +36,7 @@ export function SaveDialog({ visible, onClose }: { visible: boolean; onClose: ()
           error={error}
           isCancellable={isCancellable}
           onSubmit={startSave}
+          onDismissError={cancelSave}
           onClose={closeDialog}
         />
       )}

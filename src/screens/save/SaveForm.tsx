@@ -33,6 +33,7 @@ interface SaveFormProps extends SaveState {
   draft: Draft;
   isCancellable: boolean;
   onSubmit: (details: DesignDetails) => void;
+  onDismissError: () => void;
   onClose: () => void;
 }
 
@@ -42,6 +43,7 @@ export function SaveForm({
   error,
   isCancellable,
   onSubmit,
+  onDismissError,
   onClose,
 }: SaveFormProps) {
   const { t } = useTranslation();
@@ -97,6 +99,8 @@ export function SaveForm({
         maxLength={MAX_TITLE_LENGTH}
         enterKeyHint="done"
         readOnly={isSaving}
+        // With the keyboard open there is no room for both the field and the error.
+        onFocus={error ? onDismissError : undefined}
         testID="save-input-title"
         trailing={
           <Text aria-hidden variant="caption" color={colors.hint}>
