@@ -28,6 +28,17 @@ async def test_page_links_to_the_design_in_the_app(guest_client, public_design):
     assert f'href="inkloom://d/{public_design["id"]}"' in page.text
 
 
+async def test_page_offers_only_the_configured_app_stores(
+    resources, guest_client, public_design, monkeypatch
+):
+    monkeypatch.setattr(resources.settings, "app_store_url", "https://store.example/inkloom")
+
+    page = await guest_client.get(public_design["shareUrl"])
+
+    assert 'href="https://store.example/inkloom"' in page.text
+    assert "Google Play" not in page.text
+
+
 async def test_open_graph_image_is_a_small_jpeg_of_the_design(guest_client, upload_design):
     tags = await get_open_graph_tags(guest_client, upload_design)
 

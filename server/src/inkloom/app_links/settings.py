@@ -1,7 +1,7 @@
 import re
 from typing import Annotated
 
-from pydantic import field_validator
+from pydantic import HttpUrl, field_validator
 from pydantic_settings import BaseSettings, NoDecode
 
 
@@ -10,6 +10,9 @@ class AppLinkSettings(BaseSettings):
 
     app_id: str = "com.inkloom.app"
     app_url_scheme: str = "inkloom"
+    # The page behind a design's link offers these to people who do not have the app.
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
     android_certificate_fingerprints: Annotated[tuple[str, ...], NoDecode] = ()
 
     @field_validator("android_certificate_fingerprints", mode="before")

@@ -47,7 +47,7 @@ IS_AFTER_CURSOR = tuple_(Design.published_at, Design.id) < tuple_(
 
 def has_row(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     """Look up one row by key. EXISTS could be planned as a join that reads all of a user's rows."""
-    return select(true()).where(*conditions).scalar_subquery().is_not(None)
+    return select(true()).where(*conditions).scalar_subquery().is_(true())
 
 
 def is_followed(owner_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:

@@ -8,14 +8,15 @@ from inkloom.designs.previews import get_preview_key, get_preview_prefix
 from inkloom.resources import Resources
 
 LINK_IMAGE_SIZE = (1200, 630)
-SHIRT_BOX_SIZE = (580, 590)
+SHIRT_BOX_SIZE = (620, 590)
 BACKGROUND_COLOR = "#F2EFEC"
 JPEG_QUALITY = 88
 
 
 def render_link_image(preview: bytes) -> bytes:
     """Centre the shirt, so that it is still whole when a messenger crops the image to a square."""
-    shirt = ImageOps.contain(Image.open(BytesIO(preview)).convert("RGBA"), SHIRT_BOX_SIZE)
+    mockup = Image.open(BytesIO(preview)).convert("RGBA")
+    shirt = ImageOps.contain(mockup.crop(mockup.getbbox()), SHIRT_BOX_SIZE)
     image = Image.new("RGB", LINK_IMAGE_SIZE, BACKGROUND_COLOR)
     offset = ((image.width - shirt.width) // 2, (image.height - shirt.height) // 2)
     image.paste(shirt, offset, mask=shirt)

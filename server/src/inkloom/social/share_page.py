@@ -14,6 +14,7 @@ from inkloom.designs.queries import get_visible_design
 from inkloom.designs.serializers import load_detail
 from inkloom.errors import NotFoundError
 from inkloom.media.responses import REVOCABLE_CACHE_CONTROL, create_file_not_found_error
+from inkloom.settings import Settings
 from inkloom.social.link_image import LINK_IMAGE_SIZE, load_link_image
 
 PAGE_HEADERS = {
@@ -29,8 +30,16 @@ templates = Environment(
 router = APIRouter(prefix="/d", include_in_schema=False)
 
 
-def render_page(template_name: str, status: HTTPStatus, **context: object) -> HTMLResponse:
-    return HTMLResponse(templates.get_template(template_name).render(context), status, PAGE_HEADERS)
+def render_page(
+    settings: Settings, template_name: str, status: HTTPStatus, **context: object
+) -> HTMLResponse:
+    store_urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
+    html = templates.get_template(template_name).render(
+        context,
+        app_url=f"{settings.app_url_scheme}://",
+        store_urls={name: url for name, url in store_urls.items() if url},
+    )
+    return HTMLResponse(html, status, PAGE_HEADERS)
 
 
 def format_base_price(style: Style) -> str:
@@ -46,11 +55,12 @@ async def get_share_page(
     try:
         design = await load_detail(session, resources.settings, None, UUID(design_id))
     except (ValueError, NotFoundError):
-        return render_page("unavailable.html.jinja", HTTPStatus.NOT_FOUND)
+        return render_page(resources.settings, "unavailable.html.jinja", HTTPStatus.NOT_FOUND)
     style = await session.get_one(Style, design.style_id)
     brand = await session.get_one(Brand, style.brand_id)
     color = await session.get_one(StyleColor, design.color_id)
     return render_page(
+        resources.settings,
         "design.html.jinja",
         HTTPStatus.OK,
         design=design,
