@@ -41,8 +41,8 @@ export function cacheLikeState(designId: string, { liked, likeCount }: LikeState
   };
 }
 
-export function removeListedDesign(designId: string): AppThunk<void> {
+export function removeListedDesigns(isRemoved: (design: DesignSummary) => boolean): AppThunk<void> {
   return updateDesignPages(page => {
-    page.items = page.items.filter(({ id }) => id !== designId);
+    page.items = page.items.filter(design => !isRemoved(design));
   });
 }

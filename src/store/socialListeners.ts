@@ -1,6 +1,6 @@
 import { toApiError } from '../services/api/apiError';
 import { socialApi } from '../services/api/socialApi';
-import { cacheLikeState, removeListedDesign, selectFeedQuery } from './designCache';
+import { cacheLikeState, removeListedDesigns, selectFeedQuery } from './designCache';
 import { storeFeed } from './feedStorage';
 import type { StartListening } from './store';
 
@@ -19,8 +19,19 @@ export function addSocialListeners(startListening: StartListening): void {
     matcher: socialApi.endpoints.getDesign.matchRejected,
     effect({ payload, meta }, { dispatch }) {
       if (toApiError(payload).status === 404) {
-        dispatch(removeListedDesign(meta.arg.originalArgs.designId));
+        dispatch(removeListedDesigns(({ id }) => id === meta.arg.originalArgs.designId));
       }
     },
+  });
+  // The lists also reload after these two requests, but that can be slow or fail.
+  startListening({
+    matcher: socialApi.endpoints.deleteDesign.matchFulfilled,
+    effect: ({ meta }, { dispatch }) =>
+      dispatch(removeListedDesigns(({ id }) => id === meta.arg.originalArgs.designId)),
+  });
+  startListening({
+    matcher: socialApi.endpoints.blockUser.matchFulfilled,
+    effect: ({ meta }, { dispatch }) =>
+      dispatch(removeListedDesigns(({ ownerId }) => ownerId === meta.arg.originalArgs.userId)),
   });
 }

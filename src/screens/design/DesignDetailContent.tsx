@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -50,9 +49,7 @@ export function DesignDetailContent({ design, query }: DesignDetailContentProps)
             label={t('common.back')}
             testID="header-button-back"
             onPress={() => navigation.goBack()}
-            style={styles.backButton}
           />
-          <IconButton icon={ZoomIn} label={t('design.zoom.open')} onPress={openZoom} />
           <IconButton
             icon={Ellipsis}
             label={t('moderation.menu.open')}
@@ -65,7 +62,7 @@ export function DesignDetailContent({ design, query }: DesignDetailContentProps)
             design={design}
             sideName={sideName}
             onSideChange={setSideName}
-            onPreviewPress={openZoom}
+            onZoom={openZoom}
           />
           <View>
             <Text role="heading" variant="title">
@@ -115,8 +112,7 @@ const styles = StyleSheet.create({
     right: spacing.xl,
     zIndex: 1,
     flexDirection: 'row',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  backButton: { marginRight: 'auto' },
 });

@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '../../theme/tokens';
 export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 };
 
 const ASPECT_RATIO = SHARE_IMAGE_SIZE.width / SHARE_IMAGE_SIZE.height;
-const SCREEN_HEIGHT_FRACTION = 0.52;
+const SCREEN_HEIGHT_FRACTION = 0.53;
 
 interface ShareCardProps {
   design: DesignDetail;
@@ -38,7 +38,7 @@ export function ShareCard({ design, preview, onPreviewLoad, ref }: ShareCardProp
   });
 
   return (
-    <View style={[styles.frame, { width }]}>
+    <View style={[styles.frame, { width, height: Math.round(width / ASPECT_RATIO) }]}>
       <View
         ref={ref}
         collapsable={false}
@@ -55,7 +55,7 @@ export function ShareCard({ design, preview, onPreviewLoad, ref }: ShareCardProp
         <View style={{ gap: 12 * scale, padding: 56 * scale, paddingTop: 0 }}>
           <View style={[styles.caption, { gap: 32 * scale }]}>
             <View style={styles.names}>
-              <Text weight="semiBold" numberOfLines={2} {...getTextProps(48)}>
+              <Text weight="semiBold" numberOfLines={3} {...getTextProps(48)}>
                 {design.title}
               </Text>
               <Text color={colors.hint} numberOfLines={1} {...getTextProps(36)}>
@@ -103,10 +103,10 @@ function PreviewImage({ uri, onLoad }: { uri: string; onLoad: (uri: string) => v
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.lg },
-  card: { aspectRatio: ASPECT_RATIO, overflow: 'hidden', backgroundColor: colors.tile },
+  card: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
   preview: { flex: 1 },
   // A preview has transparent margins, which extend past the space for the shirt.
-  image: { position: 'absolute', top: '-5%', left: '-5%', width: '110%', height: '114%' },
+  image: { position: 'absolute', top: '-2%', width: '100%', height: '107%' },
   caption: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1 },
   status: { position: 'absolute', inset: spacing.xxl, justifyContent: 'center' },

@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.tile,

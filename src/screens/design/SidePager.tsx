@@ -1,8 +1,10 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MOCKUP_HEIGHT, MOCKUP_WIDTH, SIDE_NAMES, type SideName } from '../../artwork/types';
+import { IconButton } from '../../components/IconButton';
 import { SideToggle } from '../../components/SideToggle';
 import type { DesignSummary } from '../../services/api/generatedApi';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -14,16 +16,17 @@ interface SidePagerProps {
   design: DesignSummary;
   sideName: SideName;
   onSideChange: (sideName: SideName) => void;
-  onPreviewPress: () => void;
+  onZoom: () => void;
 }
 
 /** Both sides of the shirt. The toggle scrolls, and the scroll position sets `sideName`. */
-export function SidePager({ design, sideName, onSideChange, onPreviewPress }: SidePagerProps) {
+export function SidePager({ design, sideName, onSideChange, onZoom }: SidePagerProps) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const frame = useSafeAreaFrame();
   const width = frame.width - 2 * spacing.lg;
   const height = Math.round(frame.height * SCREEN_HEIGHT_FRACTION);
+  const previewWidth = Math.min(width, ((height - spacing.xxl) * MOCKUP_WIDTH) / MOCKUP_HEIGHT);
 
   function scrollToSide(name: SideName, animated = true): void {
     scrollViewRef.current?.scrollTo({ x: SIDE_NAMES.indexOf(name) * width, animated });
@@ -49,18 +52,20 @@ export function SidePager({ design, sideName, onSideChange, onPreviewPress }: Si
             aria-label={t(`design.preview.${name}`, { title: design.title })}
             accessibilityHint={t('design.zoom.open')}
             testID={`design-preview-${name}`}
-            onPress={onPreviewPress}
+            onPress={onZoom}
             style={[styles.page, { width, height }]}
           >
-            <SidePreview
-              design={design}
-              sideName={name}
-              width={((height - spacing.sm) * MOCKUP_WIDTH) / MOCKUP_HEIGHT}
-            />
+            <SidePreview design={design} sideName={name} width={previewWidth} />
           </Pressable>
         ))}
       </ScrollView>
       <SideToggle value={sideName} onChange={scrollToSide} style={styles.toggle} />
+      <IconButton
+        icon={ZoomIn}
+        label={t('design.zoom.open')}
+        onPress={onZoom}
+        style={styles.zoomButton}
+      />
     </View>
   );
 }
@@ -68,6 +73,7 @@ export function SidePager({ design, sideName, onSideChange, onPreviewPress }: Si
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.tile },
   page: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xl },
+  zoomButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   toggle: {
     position: 'absolute',
     bottom: spacing.sm,

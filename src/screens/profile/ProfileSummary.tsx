@@ -31,7 +31,10 @@ export function ProfileSummary({ user, designCount, action }: ProfileSummaryProp
         <View style={styles.column}>
           <View style={styles.statistics}>
             <View accessible style={styles.statistic}>
-              <Statistic count={designCount} label={t('profile.designs')} />
+              <Statistic
+                count={designCount}
+                label={t('profile.statistics.designs', { count: designCount ?? 0 })}
+              />
             </View>
             {(['followers', 'following'] as const).map(kind => (
               <Touchable
@@ -40,7 +43,10 @@ export function ProfileSummary({ user, designCount, action }: ProfileSummaryProp
                 onPress={() => pushScreen('FollowList', { userId: user.id, kind })}
                 style={styles.statistic}
               >
-                <Statistic count={counts[kind]} label={t(`profile.${kind}.title`)} />
+                <Statistic
+                  count={counts[kind]}
+                  label={t(`profile.statistics.${kind}`, { count: counts[kind] })}
+                />
               </Touchable>
             ))}
           </View>
