@@ -24,6 +24,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_blocked_id"),
+        "blocks",
+        ["blocker_id", "created_at", "blocked_id"],
+    )
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -57,6 +62,14 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
+    for column_name in ("reported_user_id", "created_at"):
+        op.create_index(
+            op.f(f"ix_reports_{column_name}"),
+            "reports",
+            [column_name],
+            postgresql_where=sa.text("resolved_at IS NULL"),
+        )
+    op.create_index(op.f("ix_reports_resolved_at"), "reports", ["resolved_at"])
 
 
 def downgrade() -> None:

@@ -111,7 +111,7 @@ async def test_sign_out_keeps_the_session_of_another_phone(guest_client, create_
 
 
 async def test_expired_token_is_refused(owner_client, create_client, settings):
-    key = load_signing_key(settings)
+    key = load_signing_key(settings.secret_key)
     claims = jwt.decode(owner_client.token, key, ["HS256"])
     claims["exp"] = datetime.now(UTC) - timedelta(seconds=1)
     client = await create_client(jwt.encode(claims, key))

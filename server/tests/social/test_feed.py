@@ -106,6 +106,20 @@ async def test_feed_marks_the_viewers_likes(resources, owner_client, other_clien
     assert [(design["liked"], design["likeCount"]) for design in designs] == [(False, 0), (True, 1)]
 
 
+async def test_feed_item_equals_the_item_in_the_owners_list(
+    resources, owner_client, guest_client, upload_image
+):
+    await owner_client.patch(
+        "/users/me", json={"avatarId": (await upload_image(owner_client))["id"]}
+    )
+    await insert_designs(resources, owner_client, "Design")
+
+    [design] = await list_all_items(guest_client, "/feed")
+
+    assert design["owner"]["avatarUrl"] is not None
+    assert [design] == await list_all_items(guest_client, "/designs", ownerId=owner_client.user_id)
+
+
 async def test_design_printed_only_on_the_back_shows_its_back(
     owner_client, guest_client, create_design, design_input
 ):

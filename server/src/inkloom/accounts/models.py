@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, cast, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from inkloom.database import Base, CreationTime, UuidPrimaryKey
@@ -28,9 +29,14 @@ class User(Base):
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
-    @property
+    @hybrid_property
     def avatar_url(self) -> str | None:
         return f"/avatars/{self.avatar_id}.webp" if self.avatar_id else None
+
+    @avatar_url.inplace.expression
+    @classmethod
+    def _build_avatar_url_expression(cls) -> ColumnElement[str]:
+        return "/avatars/" + cast(cls.avatar_id, Text) + ".webp"
 
 
 IS_USER_ACTIVE = User.suspended_at.is_(None) & User.deleted_at.is_(None)

@@ -1,10 +1,12 @@
 """Session tokens. A token is a JWT that names a `UserSession` row; deleting the row revokes it."""
 
 from datetime import UTC, datetime
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select
+from pydantic import SecretStr
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User, UserSession
@@ -13,10 +15,15 @@ from inkloom.errors import ForbiddenError, UnauthorizedError
 from inkloom.settings import Settings
 
 JWT_ALGORITHM = "HS256"
+# Built once, because every signed-in request runs it.
+SESSION_USER_QUERY = (
+    select(User).join(UserSession).where(UserSession.id == bindparam("session_id"), IS_USER_ACTIVE)
+)
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
 def create_session_error() -> UnauthorizedError:
@@ -30,13 +37,13 @@ async def create_session(session: AsyncSession, settings: Settings, user: User) 
     expires_at = datetime.now(UTC) + settings.session_lifetime
     session.add(UserSession(id=session_id, user_id=user.id, expires_at=expires_at))
     claims = {"sub": str(user.id), "jti": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings.secret_key), JWT_ALGORITHM)
     return SessionGrant(token=token, user=Account.model_validate(user))
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(settings.secret_key), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise create_session_error() from error
     return UUID(claims["jti"])
@@ -44,9 +51,7 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
     session_id = decode_session_id(settings, token)
-    user = await session.scalar(
-        select(User).join(UserSession).where(UserSession.id == session_id, IS_USER_ACTIVE)
-    )
+    user = await session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
     if user is None:
         raise create_session_error()
     return user

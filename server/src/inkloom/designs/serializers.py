@@ -1,5 +1,7 @@
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.designs.models import Design
@@ -15,13 +17,16 @@ from inkloom.media.signing import sign_url
 from inkloom.settings import Settings
 from inkloom.social.models import Like
 
+# The feed passes rows that have the attributes of a `Design`.
+DesignColumns = Design | Row[*tuple[Any, ...]]
 
-def get_preview_url(settings: Settings, design: Design, name: str) -> str:
+
+def get_preview_url(settings: Settings, design: DesignColumns, name: str) -> str:
     path = f"/designs/{design.id}/previews/{design.preview_version}/{name}.webp"
     return path if design.visibility == "public" else sign_url(settings, path)
 
 
-def serialize_summary(settings: Settings, design: Design, liked: bool) -> DesignSummary:
+def serialize_summary(settings: Settings, design: DesignColumns, liked: bool) -> DesignSummary:
     return DesignSummary(
         id=design.id,
         owner_id=design.owner_id,

@@ -12,7 +12,10 @@ OPEN_REPORT_ROWS = text("resolved_at IS NULL")
 
 class Block(Base):
     __tablename__ = "blocks"
-    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="distinct_users"),)
+    __table_args__ = (
+        CheckConstraint("blocker_id <> blocked_id", name="distinct_users"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
+    )
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True, index=True)
@@ -24,6 +27,9 @@ class Report(Base):
     __table_args__ = (
         CheckConstraint("target_type IN ('design', 'user')", name="target_type"),
         Index(None, "target_id", "reporter_id", unique=True, postgresql_where=OPEN_REPORT_ROWS),
+        Index(None, "reported_user_id", postgresql_where=OPEN_REPORT_ROWS),
+        Index(None, "created_at", postgresql_where=OPEN_REPORT_ROWS),
+        Index(None, "resolved_at"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -35,7 +35,8 @@ async def unblock_user(session: AsyncSession, blocker_id: UUID, blocked_id: UUID
 async def create_report(session: AsyncSession, reporter_id: UUID, request: ReportInput) -> UUID:
     """A repeated report updates the reporter's open one. A user can be reported across a block."""
     if request.target_type == "design":
-        reported_user = (await get_visible_design(session, reporter_id, request.target_id)).owner
+        design = await get_visible_design(session, reporter_id, request.target_id, with_sides=False)
+        reported_user = design.owner
     else:
         reported_user = await get_matching_user(session, request.target_id, IS_USER_ACTIVE)
     if reported_user.id == reporter_id:

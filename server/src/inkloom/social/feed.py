@@ -3,11 +3,9 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import User
-from inkloom.designs.models import Design
 from inkloom.designs.schemas import DesignPage
 from inkloom.designs.serializers import serialize_summary
 from inkloom.pagination import TimeCursor, decode_cursor, split_page
@@ -20,11 +18,6 @@ class FeedCursor(TimeCursor):
 
 
 FEED_START = FeedCursor(time=datetime(9000, 1, 1, tzinfo=UTC), id=UUID(int=0), is_followed=True)
-
-
-def get_row_cursor(row: Row[Design, bool, bool]) -> FeedCursor:
-    design, _, is_followed = row
-    return FeedCursor(time=design.published_at, id=design.id, is_followed=is_followed)
 
 
 async def load_feed_page(
@@ -42,6 +35,10 @@ async def load_feed_page(
             "cursor_id": position.id,
         },
     )
-    rows, next_cursor = split_page(result.all(), limit, get_row_cursor)
-    items = [serialize_summary(settings, design, liked) for design, liked, _ in rows]
+    rows, next_cursor = split_page(
+        result.all(),
+        limit,
+        lambda row: FeedCursor(time=row.published_at, id=row.id, is_followed=row.is_followed),
+    )
+    items = [serialize_summary(settings, row, row.liked) for row in rows]
     return DesignPage(items=items, next_cursor=next_cursor)

@@ -29,7 +29,7 @@ from sqlalchemy import (
     union,
     union_all,
 )
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import Bundle
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User
 from inkloom.designs.models import Design
@@ -38,6 +38,8 @@ from inkloom.social.models import Follow, Like
 
 AnySelect = Select[*tuple[Any, ...]]
 
+# Plain columns load faster than mapped objects.
+DESIGN_COLUMNS = [column for column in Design.__table__.columns if column.key != "sides"]
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 FOLLOWING_COUNT = bindparam("following_count", type_=Integer)
 IS_AFTER_CURSOR = tuple_(Design.published_at, Design.id) < tuple_(
@@ -135,19 +137,22 @@ def select_followed_then_recent(row_count: int) -> FromClause:
 
 
 @cache
-def build_feed_query(row_count: int, starts_with_followed: bool) -> Select[Design, bool, bool]:
-    """Select (design, liked, is_followed). Execute it with a value for each named parameter."""
+def build_feed_query(row_count: int, starts_with_followed: bool) -> AnySelect:
+    """Select each design's columns, `owner`, `liked` and `is_followed`.
+
+    Execute the statement with a value for each named parameter.
+    """
     page = (
         select_followed_then_recent(row_count)
         if starts_with_followed
         else select_recent(row_count, IS_AFTER_CURSOR).subquery("page")
     )
     is_liked = has_row(Like.user_id == VIEWER_ID, Like.design_id == Design.id)
+    owner = Bundle[Any]("owner", User.id, User.display_name, User.avatar_url)
     return (
-        select(Design, is_liked, page.c.is_followed)
+        select(*DESIGN_COLUMNS, owner, is_liked.label("liked"), page.c.is_followed)
         .join_from(page, Design, Design.id == page.c.id)
         .join(Design.owner)
-        .options(contains_eager(Design.owner).load_only(User.display_name, User.avatar_id))
         .order_by(page.c.is_followed.desc(), page.c.published_at.desc(), page.c.id.desc())
         .limit(literal_column(str(row_count)))
     )

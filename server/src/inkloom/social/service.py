@@ -53,7 +53,7 @@ async def set_row_presence(
 
 async def set_like(session: AsyncSession, user_id: UUID, design_id: UUID, liked: bool) -> LikeState:
     await lock_relations_shared(session, user_id)
-    design = await get_visible_design(session, user_id, design_id, lock=True)
+    design = await get_visible_design(session, user_id, design_id, lock=True, with_sides=False)
     if liked and design.owner_id == user_id:
         raise ForbiddenError("own_design_like", "You can't like your own design.")
     design.like_count += await set_row_presence(

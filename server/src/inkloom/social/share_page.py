@@ -76,7 +76,7 @@ async def get_share_page(
 async def get_link_image(
     design_id: UUID, session: DatabaseSession, resources: AppResources
 ) -> Response:
-    design = await get_visible_design(session, None, design_id)
+    design = await get_visible_design(session, None, design_id, with_sides=False)
     # Frees the connection while the image waits for the process pool.
     await session.commit()
     try:
