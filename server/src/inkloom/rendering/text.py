@@ -1,5 +1,6 @@
 """Draws the glyph outlines that the app positioned. The server never shapes text."""
 
+import math
 from collections.abc import Mapping
 from dataclasses import dataclass
 from itertools import groupby
@@ -12,6 +13,8 @@ from inkloom.rendering.scene import Assets, SideScene
 from inkloom.rendering.shaders import parse_color
 
 OUTLINE_EM_SIZE = 1000
+# One wide stroke leaves a hole around a small dot, so an outline is drawn in steps of this many em.
+MAX_STROKE_STEP = 0.05
 # In mock-up pixels, for one layer. Stacked glyphs beyond it take minutes to draw.
 MAX_CONTOUR_LENGTH = 1_000_000
 # The default manager scans the system's fonts, which no design uses.
@@ -87,14 +90,15 @@ def draw_text_layer(
     canvas: skia.Canvas, layer: TextLayerInput, fonts: Fonts, side_filter: skia.ColorFilter | None
 ) -> None:
     runs = create_glyph_runs(layer, fonts)
-    if layer.outline_width:
+    step_count = math.ceil(layer.outline_width / MAX_STROKE_STEP)
+    for step in range(1, step_count + 1):
         outline_paint = skia.Paint(
             AntiAlias=True,
             Color4f=skia.Color4f(*parse_color(layer.outline_color_hex)),
             ColorFilter=side_filter,
             Style=skia.Paint.kStroke_Style,
             StrokeJoin=skia.Paint.kRound_Join,
-            StrokeWidth=2 * layer.outline_width * layer.font_size,
+            StrokeWidth=2 * layer.outline_width * layer.font_size * step / step_count,
         )
         for run in runs:
             canvas.drawPath(run.path, outline_paint)

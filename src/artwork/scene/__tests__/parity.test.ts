@@ -5,7 +5,7 @@ import {
   SCENE_TOLERANCE,
   TRANSPARENT_CORNER_PHOTO,
 } from '../../../testing/parity';
-import { getInkBounds, getMeanDifference } from '../../../testing/pixels';
+import { getInkBounds, getMeanDifference, getPixel } from '../../../testing/pixels';
 import { clampLayerPosition } from '../../geometry';
 import { createImageLayer, createTextLayer } from '../../layerFactory';
 import { loadTextFonts } from '../../text/fontFallback';
@@ -38,6 +38,12 @@ const SIDES = {
   'text curved up': createTextSide({ curve: 140 }),
   'text curved down': createTextSide({ curve: -140 }),
   'outlined text': createTextSide({ outlineWidth: 0.1, outlineColorHex: '#E9B03C' }),
+  'a dot with a wide outline': createTextSide({
+    text: '.',
+    fontId: 'cinzel',
+    fontSize: 200,
+    outlineWidth: 0.2,
+  }),
   'letter spacing': createTextSide({ letterSpacing: 0.15 }),
   'aligned lines': createTextSide({ text: 'Swim\nby', align: 'right', lineSpacing: 0.9 }),
   'a joined script': createTextSide({ text: 'fjord', fontId: 'pacifico' }),
@@ -147,6 +153,18 @@ test.each([
 
   expect(getMeanDifference(changed, preview)).toBeGreaterThan(SCENE_TOLERANCE);
   expect(getMeanDifference(changed, printFile)).toBeGreaterThan(PRINT_TOLERANCE);
+});
+
+test('a wide outline leaves no hole around a dot', () => {
+  const { printFile, scale } = renderings['a dot with a wide outline'];
+  const [x, y] = [CENTER.x * scale, CENTER.y * scale];
+
+  const alphas = Array.from(
+    { length: 40 * scale },
+    (_, index) => getPixel(printFile, x + index, y)[3],
+  );
+
+  expect(Math.min(...alphas)).toBe(255);
 });
 
 test.each(Object.keys(EDGE_TARGETS))('fjord in Pacifico ends exactly at the %s edge', edge => {
