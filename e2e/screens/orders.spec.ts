@@ -183,6 +183,7 @@ test('orders in each status', async ({ page, context }) => {
   await pressButton(page, 'Hide order');
   await page.getByTestId('dialog-button-confirm').click();
   await expect(page.getByTestId('orders-row-order')).toHaveCount(3);
+  await expect(page.getByText('Order hidden')).toBeHidden();
   await context.setOffline(true);
   await captureWithText(page, 'orders-offline', 'Statuses may be out of date.');
 });

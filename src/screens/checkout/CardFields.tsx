@@ -2,6 +2,7 @@ import cardValidator from 'card-validator';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { Text } from '../../components/Text';
 import { colors, COMPACT_FONT_SCALE } from '../../theme/tokens';
@@ -18,6 +19,7 @@ export function CardFields({ form, readOnly }: CardFieldsProps) {
   const { t } = useTranslation();
   const number = useWatch({ control: form.control, name: 'number' });
   const { card, isPotentiallyValid } = cardValidator.number(number);
+  const hasSpaceForBrand = PixelRatio.getFontScale() <= 1;
   const sharedProps = { control: form.control, readOnly, inputMode: 'numeric' } as const;
 
   function focusIfEmpty(name: keyof CardValues): void {
@@ -44,8 +46,9 @@ export function CardFields({ form, readOnly }: CardFieldsProps) {
           }
         }}
         trailing={
-          card && (
-            <Text variant="micro" color={colors.hint} maxFontSizeMultiplier={1}>
+          card &&
+          hasSpaceForBrand && (
+            <Text variant="micro" color={colors.hint}>
               {card.niceType}
             </Text>
           )

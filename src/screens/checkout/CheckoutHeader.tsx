@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { Text } from '../../components/Text';
-import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 
 export const CHECKOUT_STEPS = ['size', 'address', 'payment'] as const;
 export type CheckoutStep = (typeof CHECKOUT_STEPS)[number];
@@ -11,12 +11,7 @@ export function CheckoutHeader({ step }: { step: CheckoutStep }) {
   const { t } = useTranslation();
   const stepIndex = CHECKOUT_STEPS.indexOf(step);
   const position = (
-    <Text
-      variant="caption"
-      color={colors.hint}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      style={styles.position}
-    >
+    <Text variant="caption" color={colors.hint} maxFontSizeMultiplier={1} style={styles.position}>
       {t('checkout.progress', { number: stepIndex + 1, total: CHECKOUT_STEPS.length })}
     </Text>
   );

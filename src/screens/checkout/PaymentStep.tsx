@@ -110,8 +110,8 @@ export function PaymentStep({ order, form, paymentsAvailable, onEdit }: PaymentS
         order={order}
         trailing={renderEditButton('address', t('checkout.payment.editAddress'))}
       />
-      <PriceSummary quote={order} countryName={order.countryName} />
       <DeliveryEstimate quote={order} />
+      <PriceSummary quote={order} countryName={order.countryName} />
     </FormLayout>
   );
 }

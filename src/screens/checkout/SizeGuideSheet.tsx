@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { SizeMeasurement } from '../../services/api/generatedApi';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 
 const UNITS = ['cm', 'inch'] as const;
 const CM_PER_UNIT = { cm: 1, inch: 2.54 };
@@ -27,6 +27,7 @@ export function SizeGuideSheet({
 }: SizeGuideSheetProps) {
   const { t } = useTranslation();
   const [unit, setUnit] = useState<(typeof UNITS)[number]>('cm');
+  const cellProps = { style: styles.cell, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   const formatLength = (lengthCm: number) =>
     t(`checkout.guide.value.${unit}`, { value: Number((lengthCm / CM_PER_UNIT[unit]).toFixed(1)) });
   const headings = [
@@ -46,7 +47,7 @@ export function SizeGuideSheet({
         <View role="radiogroup" aria-label={t('checkout.guide.title')}>
           <View aria-hidden style={[styles.row, styles.headings]}>
             {headings.map(heading => (
-              <Text key={heading} variant="caption" color={colors.hint} style={styles.cell}>
+              <Text key={heading} variant="caption" color={colors.hint} {...cellProps}>
                 {heading}
               </Text>
             ))}
@@ -63,11 +64,11 @@ export function SizeGuideSheet({
                 onPress={() => onSelect(size)}
                 style={[styles.row, size === selectedSize && styles.selected]}
               >
-                <Text variant="subheading" style={styles.cell}>
+                <Text variant="subheading" {...cellProps}>
                   {size}
                 </Text>
-                <Text style={styles.cell}>{chest}</Text>
-                <Text style={styles.cell}>{length}</Text>
+                <Text {...cellProps}>{chest}</Text>
+                <Text {...cellProps}>{length}</Text>
               </Touchable>
             );
           })}

@@ -41,7 +41,7 @@ export function OrderRow({ order }: { order: OrderSummary }) {
         <MockupTile url={design.thumbUrl} zoom={1} style={styles.thumbnail} />
         <View style={styles.details}>
           <View style={styles.heading}>
-            <Text variant="subheading" numberOfLines={1} style={styles.title}>
+            <Text variant="subheading" numberOfLines={2} style={styles.title}>
               {design.title}
             </Text>
             <Text weight="medium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 100, aspectRatio: 1 },
   details: { flex: 1, gap: spacing.xs, paddingVertical: 9 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
   status: {
     flexDirection: 'row',
