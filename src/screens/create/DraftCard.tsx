@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     top: -10,
     right: -4,
     width: '56%',
+    maxWidth: 200,
     transform: [{ rotate: '5deg' }],
   },
   thumbnail: { aspectRatio: MOCKUP_WIDTH / MOCKUP_HEIGHT, backgroundColor: colors.transparent },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { spacing } from '../../theme/tokens';
@@ -13,6 +14,8 @@ export function TemplateSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { templates } = useCatalogue();
+  // At this width the third card is cut off on every phone, which shows that the rows scroll.
+  const cardWidth = useSafeAreaFrame().width / 3;
   if (templates.length === 0) {
     return null;
   }
@@ -39,7 +42,7 @@ export function TemplateSection() {
         {[0, ROW_LENGTH].map(startIndex => (
           <View key={startIndex} style={styles.row}>
             {templates.slice(startIndex, startIndex + ROW_LENGTH).map(template => (
-              <TemplateCard key={template.id} template={template} style={styles.card} />
+              <TemplateCard key={template.id} template={template} style={{ width: cardWidth }} />
             ))}
           </View>
         ))}
@@ -51,5 +54,4 @@ export function TemplateSection() {
 const styles = StyleSheet.create({
   rows: { flexDirection: 'column', gap: spacing.md, paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.sm },
-  card: { width: 129 },
 });
