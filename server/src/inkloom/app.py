@@ -9,6 +9,7 @@ from inkloom import health
 from inkloom.accounts.router import router as accounts_router
 from inkloom.app_links.router import router as app_links_router
 from inkloom.body_limit import BodyLimitMiddleware
+from inkloom.cache_control import NoStoreMiddleware
 from inkloom.catalogue.router import router as catalogue_router
 from inkloom.designs.router import router as designs_router
 from inkloom.error_handler import register_error_handler
@@ -53,6 +54,7 @@ def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> Fa
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
