@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, sizes, spacing, tones, type Tone } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,10 +27,11 @@ interface NoticeProps {
 
 export function Notice({ tone, title, message, action, style }: NoticeProps) {
   const { background, text: color } = tones[tone];
+  const isProblem = tone === 'error' || tone === 'warning';
+  useAnnouncement(isProblem ? [title, message].join('\n').trim() : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: background }, style]}
     >
       <Icon glyph={TONE_ICONS[tone]} size={22} color={color} />

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnline } from '../store/networkSlice';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
@@ -18,12 +19,14 @@ interface OfflineBannerProps {
 export function OfflineBanner({ message, onRetry }: OfflineBannerProps) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
+  const cause = t(isOnline ? 'common.banner.unreachable' : 'common.banner.offline');
+  useAnnouncement(cause);
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <View role="status" style={styles.banner}>
       <Icon glyph={WifiOff} size={20} color={colors.screen} />
       <Text variant="caption" color={colors.screen} style={styles.message}>
         <Text variant="caption" weight="semiBold" color={colors.screen}>
-          {t(isOnline ? 'common.banner.unreachable' : 'common.banner.offline')}
+          {cause}
         </Text>{' '}
         {message}
       </Text>

@@ -1,7 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, COMPACT_FONT_SCALE, radii } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,6 +32,14 @@ export function Stepper({
   style,
 }: StepperProps) {
   const { t } = useTranslation();
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? String(value) : undefined);
+
+  function changeValue(nextValue: number): void {
+    setWasPressed(true);
+    onChange(nextValue);
+  }
+
   return (
     <View style={[styles.stepper, style]}>
       <IconButton
@@ -37,14 +47,9 @@ export function Stepper({
         variant="plain"
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <Text
-        variant="subheading"
-        aria-live="polite"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        testID={testID}
-      >
+      <Text variant="subheading" maxFontSizeMultiplier={COMPACT_FONT_SCALE} testID={testID}>
         {value}
       </Text>
       <IconButton
@@ -52,7 +57,7 @@ export function Stepper({
         variant="plain"
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

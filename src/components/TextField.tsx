@@ -7,6 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, fontFamilies, radii, sizes, spacing, typography } from '../theme/tokens';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -44,6 +45,7 @@ export function TextField({
         {icon && <Icon glyph={icon} size={20} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           placeholderTextColor={colors.hint}
           maxFontSizeMultiplier={2}
           {...props}
@@ -69,6 +71,7 @@ type FieldLayoutProps = Partial<
 
 /** A label above a control, and its error or hint below. */
 export function FieldLayout({ label, error, hint, style, children }: FieldLayoutProps) {
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -81,7 +84,6 @@ export function FieldLayout({ label, error, hint, style, children }: FieldLayout
         <Text
           variant="caption"
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           color={error ? colors.error : colors.hint}
         >
           {error || hint}

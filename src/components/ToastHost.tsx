@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { dismissToast, selectToast, type Toast } from '../store/toastSlice';
 import { motion } from '../theme/motion';
@@ -28,15 +29,16 @@ export function ToastHost() {
 function ToastCard({ toast }: { toast: Toast }) {
   const dispatch = useAppDispatch();
   const progress = useSharedValue(0);
+  useAnnouncement(toast.message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     progress.set(withTiming(1, motion.open));
     const timers = [
       setTimeout(() => progress.set(withTiming(0, motion.close)), TOAST_DURATION_MS),
       setTimeout(() => dispatch(dismissToast()), TOAST_DURATION_MS + motion.close.duration),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
-  }, [dispatch, progress, toast.message]);
+  }, [dispatch, progress]);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (progress.get() - 1) * spacing.md }],

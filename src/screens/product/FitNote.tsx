@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { checkPrint } from '../../artwork/printCheck';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { StyleColor } from '../../services/api/generatedApi';
 import { colors, COMPACT_FONT_SCALE, spacing, tones } from '../../theme/tokens';
@@ -18,8 +19,10 @@ export function FitNote({ product, color }: { product: Product; color: StyleColo
   const { filtersById } = useCatalogue();
   const findings = checkPrint(product.document, product.style, color, { filtersById });
   const warningKind = WARNING_KINDS.find(kind => findings.some(finding => finding.kind === kind));
+  const note = t(`product.note.${warningKind ?? 'fitted'}`);
+  useAnnouncement(warningKind && note);
   return (
-    <View aria-live="polite" style={styles.note}>
+    <View style={styles.note}>
       {warningKind && <Icon glyph={TriangleAlert} size={16} color={tones.warning.text} />}
       <Text
         variant="caption"
@@ -27,7 +30,7 @@ export function FitNote({ product, color }: { product: Product; color: StyleColo
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.text}
       >
-        {t(`product.note.${warningKind ?? 'fitted'}`)}
+        {note}
       </Text>
     </View>
   );
