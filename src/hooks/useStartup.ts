@@ -14,9 +14,11 @@ export function useStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void Promise.all([dispatch(restoreSession()), dispatch(restoreCatalogue())])
-      .catch((error: Error) => services.recordError(error))
-      .then(() => setIsRestored(true));
+    const recordError = (error: Error) => services.recordError(error);
+    void Promise.all([
+      dispatch(restoreSession()).catch(recordError),
+      dispatch(restoreCatalogue()).catch(recordError),
+    ]).then(() => setIsRestored(true));
 
     return setupListeners(dispatch, (_dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
       let wasOnline = true;

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Linking } from 'react-native';
 import { OverlayHost } from '../components/OverlayHost';
 import { useDeviceServices } from '../services/device/deviceServices';
 import { colors } from '../theme/tokens';
@@ -13,6 +14,8 @@ export function AppNavigation() {
   const linking = useMemo<LinkingOptions<StackParamList>>(
     () => ({
       prefixes: ['inkloom://', apiUrl],
+      // The default discards the link if a busy cold start takes more than 150 ms to return it.
+      getInitialURL: () => Linking.getInitialURL(),
       config: { initialRouteName: 'Tabs', screens: { DesignDetail: 'd/:designId' } },
     }),
     [apiUrl],
