@@ -1,5 +1,6 @@
-import { getCatalogue } from './support/api';
+import { createUser, getCatalogue } from './support/api';
 import { fillField, openApp, pressButton } from './support/app';
+import { getLayer, startTextDesign } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { locatePhotoTiles, openLibrary } from './support/library';
@@ -10,7 +11,7 @@ test('a photo found by a misspelt search opens in the editor', async ({ page }) 
   await fillField(page, 'Search photos', 'hibiskus');
   await pressButton(page, 'Red hibiscus');
 
-  await expect(page.getByRole('button', { name: 'Delete layer' })).toBeVisible();
+  await expect(getLayer(page, 'Red hibiscus')).toBeVisible();
 });
 
 test('a search with no result in its category can be widened', async ({ page }) => {
@@ -39,4 +40,16 @@ test('a later launch opens without the server', async ({ page }) => {
   await page.reload();
 
   await expect(page.getByRole('tab', { name: 'Create' })).toBeVisible();
+});
+
+test('the editor works offline after the background downloads', async ({ page, context }) => {
+  const lastFontUrl = API_URL + (await getCatalogue()).fallbackFonts.at(-1)?.fileUrl;
+  const lastDownload = page.waitForResponse(lastFontUrl);
+  await openApp(page, await createUser());
+  await (await lastDownload).finished();
+  await context.setOffline(true);
+
+  await startTextDesign(page, 'Hello');
+
+  await expect(getLayer(page, 'Hello')).toBeVisible();
 });
