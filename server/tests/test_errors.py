@@ -2,7 +2,7 @@ from httpx import ASGITransport, AsyncClient
 
 from dev.processes import find_free_port
 from inkloom.app import create_app
-from inkloom.body_limit import MAX_DESIGN_BYTES
+from inkloom.body_limit import MAX_DESIGN_BYTES, MAX_JSON_CONTAINER_COUNT
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -50,6 +50,12 @@ async def test_oversized_body_without_a_length_is_refused(owner_client):
             yield bytes(MAX_DESIGN_BYTES // 2)
 
     response = await owner_client.post("/designs", content=generate_chunks(), headers=JSON_HEADERS)
+
+    assert response.status_code == 413
+
+
+async def test_body_of_very_many_arrays_is_refused(owner_client):
+    response = await owner_client.post("/designs", json=[[]] * MAX_JSON_CONTAINER_COUNT)
 
     assert response.status_code == 413
 
