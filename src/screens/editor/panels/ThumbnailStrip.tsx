@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../theme/tokens';
@@ -7,6 +7,8 @@ import { CompactText } from '../CompactText';
 
 export const THUMBNAIL_SIZE = { width: 72, height: 96 };
 const ITEM_WIDTH = THUMBNAIL_SIZE.width + spacing.sm;
+const INITIAL_ITEM_COUNT = 5;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 0 };
 
 interface ThumbnailStripProps {
   label: string;
@@ -24,6 +26,13 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
   const { label, noneLabel, options, value, backgroundColor, renderThumbnail, onChange } = props;
   const items = [{ id: null, name: noneLabel }, ...options];
   const [initialIndex] = useState(() => Math.max(0, items.findIndex(({ id }) => id === value) - 2));
+  // The list mounts items ahead of the scroll position, but a thumbnail is drawn only once seen.
+  const [seenIndexes, setSeenIndexes] = useState<Set<ViewToken['index']>>(
+    () => new Set(Array.from({ length: INITIAL_ITEM_COUNT }, (_, offset) => initialIndex + offset)),
+  );
+  const markItemsSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    setSeenIndexes(indexes => new Set([...indexes, ...viewableItems.map(({ index }) => index)]));
+  }, []);
   return (
     <FlatList
       horizontal
@@ -31,14 +40,16 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
       aria-label={label}
       data={items}
       keyExtractor={item => item.id ?? 'none'}
-      initialNumToRender={6}
+      initialNumToRender={INITIAL_ITEM_COUNT}
       initialScrollIndex={initialIndex}
       windowSize={3}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={markItemsSeen}
       getItemLayout={(_items, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
-      renderItem={({ item: { id, name } }) => (
+      renderItem={({ item: { id, name }, index }) => (
         <Touchable
           role="radio"
           aria-checked={id === value}
@@ -47,7 +58,7 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
           style={styles.item}
         >
           <View aria-hidden style={[styles.thumbnail, { backgroundColor }]}>
-            {renderThumbnail(id)}
+            {seenIndexes.has(index) && renderThumbnail(id)}
             {id === value ? (
               <SelectionMark borderRadius={radii.sm} />
             ) : (
