@@ -1,5 +1,7 @@
 import { create, type COLRTable, type Font, type Path } from 'fontkit';
 import { formatHexColor } from '../color';
+import type { Bounds } from '../geometry';
+import { toRadians } from '../math';
 
 /** Ink is opaque, so the fainter parts of an emoji (soft shadows) are left out. */
 const MIN_PART_ALPHA = 128;
@@ -13,6 +15,8 @@ export type LoadFont = (fontId: string) => Promise<FontFace>;
 export interface GlyphPart {
   glyphId: number;
   colorHex?: string;
+  /** In em, with y pointing down from the baseline. */
+  bounds: Bounds;
 }
 
 export function parseFont(bytes: Uint8Array): FontFace {
@@ -56,7 +60,24 @@ export function getGlyphOutline(font: FontFace, glyphId: number): string {
   return getGlyphPath(font, glyphId).scale(1, -1).toSVG();
 }
 
-function listColorParts({ COLR, CPAL }: FontFace, glyphId: number): GlyphPart[] | undefined {
+/** Returns the bounds of an outline rotated clockwise about its origin, in em with y pointing down. */
+export function measureGlyph(font: FontFace, glyphId: number, rotation: number): Bounds {
+  const path = getGlyphPath(font, glyphId);
+  // Font outlines have y pointing up, where a clockwise angle is negative.
+  const { bbox } = rotation === 0 ? path : path.rotate(-toRadians(rotation));
+  const { unitsPerEm } = font;
+  return {
+    left: bbox.minX / unitsPerEm,
+    top: -bbox.maxY / unitsPerEm,
+    right: bbox.maxX / unitsPerEm,
+    bottom: -bbox.minY / unitsPerEm,
+  };
+}
+
+function listColorParts(
+  { COLR, CPAL }: FontFace,
+  glyphId: number,
+): Omit<GlyphPart, 'bounds'>[] | undefined {
   const emoji = COLR?.baseGlyphRecord.find(record => record.gid === glyphId);
   if (!COLR || !emoji) {
     return undefined;
@@ -74,5 +95,11 @@ function listColorParts({ COLR, CPAL }: FontFace, glyphId: number): GlyphPart[] 
 /** Lists the outlines that draw `glyphId`, from back to front; none for a space. */
 export function listGlyphParts(font: FontFace, glyphId: number): GlyphPart[] {
   const parts = listColorParts(font, glyphId) ?? [{ glyphId }];
-  return parts.filter(part => getGlyphPath(font, part.glyphId).bbox.width > 0);
+  return parts
+    .map(({ glyphId: id, colorHex }) => ({
+      glyphId: id,
+      colorHex,
+      bounds: measureGlyph(font, id, 0),
+    }))
+    .filter(({ bounds }) => bounds.right > bounds.left);
 }

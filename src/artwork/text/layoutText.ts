@@ -1,9 +1,9 @@
 import type { TextLayer } from '../../services/api/generatedApi';
-import type { Bounds } from '../geometry';
 import { rotatePoint, roundTo, toDegrees, toRadians, type Point } from '../math';
-import { getGlyphPath, type FontSet } from './fontFace';
+import type { FontSet } from './fontFace';
 import { matchGraphemeFonts } from './fontFallback';
-import { getParagraphDirection, shapeLine, type ShapedGlyph, type ShapedLine } from './shapeLine';
+import { measureInk, type PlacedGlyph } from './measureInk';
+import { getParagraphDirection, shapeLine, type ShapedLine } from './shapeLine';
 import { wrapParagraph } from './wrapParagraph';
 
 /** Above this size a word that is too wide stays whole, so that the text shrinks instead. */
@@ -33,8 +33,6 @@ interface TextLayout extends Pick<TextLayer, 'glyphs' | 'inkWidth' | 'inkHeight'
 
 /** Shaped lines by direction and text. Valid for layouts that differ only in `fontSize`. */
 export type ShapingCache = Map<string, ShapedLine>;
-
-type PlacedGlyph = ShapedGlyph & { rotation: number };
 
 function shapeLines(
   properties: TextProperties,
@@ -88,34 +86,20 @@ function placeGlyphs(
   properties: TextProperties,
 ): PlacedGlyph[] {
   const centerY = properties.curve === 0 ? null : getArcCenterY(lines, properties);
-  return lines.flatMap((line, index) => {
+  const placedGlyphs: PlacedGlyph[] = [];
+  lines.forEach((line, index) => {
     const left = (width - line.width) * ALIGNMENT_FRACTIONS[properties.align] - width / 2;
-    return line.clusters.flatMap(({ x, advance, glyphs }) => {
+    for (const { x, advance, glyphs } of line.clusters) {
       const middle = { x: left + x + advance / 2, y: index * properties.lineSpacing, rotation: 0 };
-      const { rotation, ...anchor } = centerY === null ? middle : bendPoint(middle, centerY);
-      return glyphs.map(glyph => {
+      const anchor = centerY === null ? middle : bendPoint(middle, centerY);
+      const { rotation } = anchor;
+      for (const glyph of glyphs) {
         const offset = rotatePoint({ x: glyph.x - advance / 2, y: glyph.y }, rotation);
-        return { ...glyph, x: anchor.x + offset.x, y: anchor.y + offset.y, rotation };
-      });
-    });
+        placedGlyphs.push({ glyph, x: anchor.x + offset.x, y: anchor.y + offset.y, rotation });
+      }
+    }
   });
-}
-
-function measureInk(glyphs: PlacedGlyph[]): Bounds {
-  if (glyphs.length === 0) {
-    return { left: 0, top: 0, right: 0, bottom: 0 };
-  }
-  const ink = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { font, glyphId, x, y, rotation } of glyphs) {
-    const path = getGlyphPath(font, glyphId);
-    // Font outlines have y pointing up, where a clockwise angle is negative.
-    const box = (rotation === 0 ? path : path.rotate(-toRadians(rotation))).bbox;
-    ink.left = Math.min(ink.left, x + box.minX / font.unitsPerEm);
-    ink.right = Math.max(ink.right, x + box.maxX / font.unitsPerEm);
-    ink.top = Math.min(ink.top, y - box.maxY / font.unitsPerEm);
-    ink.bottom = Math.max(ink.bottom, y - box.minY / font.unitsPerEm);
-  }
-  return ink;
+  return placedGlyphs;
 }
 
 /** Converts text to glyphs centred on their ink, wrapping baselines longer than `maxWidth`. */
@@ -132,10 +116,13 @@ export function layoutText(
   const center = { x: (ink.left + ink.right) / 2, y: (ink.top + ink.bottom) / 2 };
   const toPixels = (length: number) => roundTo(length * properties.fontSize, 2);
   return {
-    glyphs: glyphs.map(({ font, ...glyph }) => ({
-      ...glyph,
-      x: toPixels(glyph.x - center.x),
-      y: toPixels(glyph.y - center.y),
+    glyphs: glyphs.map(({ glyph: { part, fontId }, x, y, rotation }) => ({
+      glyphId: part.glyphId,
+      ...(part.colorHex && { colorHex: part.colorHex }),
+      fontId,
+      x: toPixels(x - center.x),
+      y: toPixels(y - center.y),
+      rotation,
     })),
     inkWidth: toPixels(ink.right - ink.left + 2 * properties.outlineWidth),
     inkHeight: toPixels(ink.bottom - ink.top + 2 * properties.outlineWidth),

@@ -20,7 +20,8 @@ interface ShapingContext {
 }
 
 /** An outline at an offset from its cluster's origin. Lengths in this module are in em. */
-export interface ShapedGlyph extends GlyphPart, Point {
+export interface ShapedGlyph extends Point {
+  part: GlyphPart;
   fontId: string;
   font: FontFace;
 }
@@ -93,22 +94,24 @@ function layoutRun(run: Run, direction: Direction, letterSpacing: number): Glyph
 
 function shapeRun(run: Run, letterSpacing: number): Cluster[] {
   const { font, fontId } = run;
+  const { unitsPerEm } = font;
   const isRtl = run.level % 2 === 1 && fontId !== EMOJI_FONT_ID;
   const { glyphs, positions } = layoutRun(run, isRtl ? 'rtl' : 'ltr', letterSpacing);
-  const entries = positions.map((position, index) => ({ ...position, id: glyphs[index]?.id ?? 0 }));
+  const entries = positions.map((position, index) => ({ position, id: glyphs[index]?.id ?? 0 }));
   const clusters: Cluster[] = [];
   // In logical order a mark follows its base. fontkit returns visual order.
-  for (const { id, xAdvance, xOffset, yOffset } of isRtl ? entries.reverse() : entries) {
+  for (const { id, position } of isRtl ? entries.reverse() : entries) {
+    const { xAdvance, xOffset, yOffset } = position;
     const base = xAdvance === 0 ? clusters.at(-1) : undefined;
-    const x = (base && !isRtl ? base.advance : 0) + xOffset / font.unitsPerEm;
-    const y = -yOffset / font.unitsPerEm;
+    const x = (base && !isRtl ? base.advance : 0) + xOffset / unitsPerEm;
+    const y = -yOffset / unitsPerEm;
     // Glyph 0 is the font's box for a missing character.
     const parts = id === 0 ? [] : listGlyphParts(font, id);
-    const shapedGlyphs = parts.map(part => ({ ...part, fontId, font, x, y }));
+    const shapedGlyphs = parts.map(part => ({ part, fontId, font, x, y }));
     if (base) {
       base.glyphs.push(...shapedGlyphs);
     } else {
-      clusters.push({ glyphs: shapedGlyphs, advance: xAdvance / font.unitsPerEm });
+      clusters.push({ glyphs: shapedGlyphs, advance: xAdvance / unitsPerEm });
     }
   }
   return isRtl ? clusters.reverse() : clusters;
@@ -136,7 +139,7 @@ export function shapeLine(line: string, context: ShapingContext): ShapedLine {
     shapeCachedRun(run, context.letterSpacing).forEach((cluster, index) => {
       const hasGap = clusters.length > 0 && (index === 0 || !isJoined);
       const x = width + (hasGap ? context.letterSpacing : 0);
-      clusters.push({ ...cluster, x });
+      clusters.push({ glyphs: cluster.glyphs, advance: cluster.advance, x });
       width = x + cluster.advance;
     });
   }
