@@ -127,7 +127,7 @@ test('a pinch beyond the print area is rejected with a message', async ({ page }
 
   const touches = await startTouches(page, ...getFingerPair(center, { x: 20, y: 0 }));
   await touches.moveTo(...getFingerPair(center, { x: 100, y: 0 }));
-  await expect(page.getByTestId('editor-feedback-rejected')).toHaveCSS('opacity', '1');
+  await expect(page.getByTestId('editor-feedback-tooLarge')).toHaveCSS('opacity', '1');
   await touches.release();
 
   await expect

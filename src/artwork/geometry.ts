@@ -36,11 +36,33 @@ export function getFitFactor(frame: Frame, area: Area): number {
   return Math.min(area.w / width, area.h / height);
 }
 
+/** Returns the largest part of `area` whose centre is `center`. */
+function getCenteredArea(center: Point, area: Area): Area {
+  'worklet';
+  return {
+    w: 2 * Math.min(center.x, area.w - center.x),
+    h: 2 * Math.min(center.y, area.h - center.y),
+  };
+}
+
+/** Returns the largest factor by which `frame` can be scaled inside `area` without moving. */
+export function getMaxResizeFactor(frame: Frame, area: Area): number {
+  'worklet';
+  return getFitFactor(frame, getCenteredArea(frame, area));
+}
+
 /** Returns whether `frame` is inside `area` at some position. */
 export function canFrameFit(frame: Frame, area: Area): boolean {
   'worklet';
   const { width, height } = getRotatedSize(frame);
   return width <= area.w + BOUNDS_TOLERANCE && height <= area.h + BOUNDS_TOLERANCE;
+}
+
+export function isFrameInside(frame: Frame, area: Area): boolean {
+  'worklet';
+  const { width, height } = getRotatedSize(frame);
+  const { w, h } = getCenteredArea(frame, area);
+  return Math.max(width - w, height - h) / 2 <= BOUNDS_TOLERANCE;
 }
 
 export function clampFramePosition(frame: Frame, area: Area): Point {
@@ -98,8 +120,7 @@ export function getInkBounds(layers: readonly Layer[]): Bounds {
 }
 
 export function isLayerInside(layer: Layer, area: Area): boolean {
-  const { left, top, right, bottom } = getLayerBounds(layer);
-  return Math.max(-left, -top, right - area.w, bottom - area.h) <= BOUNDS_TOLERANCE;
+  return isFrameInside(getLayerFrame(layer), area);
 }
 
 export function canLayerFit(layer: Layer, area: Area): boolean {

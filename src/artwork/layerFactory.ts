@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import type { ImageLayer, TextLayer } from '../services/api/generatedApi';
 import { DARK_INK } from './color';
 import { FULL_CROP } from './crop';
-import { getFitFactor, getLayerFrame, type Area } from './geometry';
+import { getLayerFrame, getMaxResizeFactor, type Area } from './geometry';
 import { resizeLayer, shrinkLayerToFit } from './resizeLayer';
 import { fitTextLayer, type TextLayerSource } from './text/fitText';
 import type { FontSet } from './text/fontFace';
@@ -10,7 +10,7 @@ import type { DesignDocument } from './types';
 
 /** New layers are centred at chest height, as a fraction of the print area's height. */
 const DEFAULT_CENTER_Y = 0.4;
-/** The fraction of the print area that a new image spans. */
+/** A new image's fraction of its maximum size, which leaves room to zoom and rotate it. */
 const DEFAULT_IMAGE_EXTENT = 0.8;
 
 export const DEFAULT_TEXT_STYLE = {
@@ -78,6 +78,6 @@ export function createImageLayer(
     cutout: null,
     ...overrides,
   };
-  const defaultFactor = DEFAULT_IMAGE_EXTENT * getFitFactor(getLayerFrame(layer), area);
+  const defaultFactor = DEFAULT_IMAGE_EXTENT * getMaxResizeFactor(getLayerFrame(layer), area);
   return shrinkLayerToFit(overrides.scale ? layer : resizeLayer(layer, defaultFactor), area);
 }

@@ -1,5 +1,12 @@
 import { t } from 'i18next';
-import { canLayerFit, clampLayerPosition, sortLayers } from '../artwork/geometry';
+import { resizeFrameWithin, rotateFrameWithin, type Rejection } from '../artwork/frameTransform';
+import {
+  canLayerFit,
+  clampLayerPosition,
+  getLayerFrame,
+  isLayerInside,
+  sortLayers,
+} from '../artwork/geometry';
 import { createLayerId } from '../artwork/layerFactory';
 import { MAX_LAYER_COUNT } from '../artwork/limits';
 import type { LayerChanges } from '../artwork/printCheck';
@@ -10,8 +17,8 @@ import { findLayer, selectOpenDesign } from './editorSelectors';
 import {
   editDocument,
   selectDocument,
-  selectIsEditRejected,
-  setEditRejected,
+  selectEditRejection,
+  setEditRejection,
   setSelectedLayer,
 } from './editorSlice';
 import type { AppThunk } from './store';
@@ -135,35 +142,78 @@ export function changeLayer(
   };
 }
 
-/** Stores `layer`, moved into the print area, or rejects it if it is too large to fit. */
-export function replaceLayerIfFits(layer: Layer, groupKey?: string): AppThunk<boolean> {
+/** Shows or clears the message for `rejection`. Consecutive rejections play one haptic. */
+function reportRejection(rejection: Rejection | null): AppThunk<void> {
   return (dispatch, getState, { services }) => {
-    const area = findLayer(getState(), layer.id)?.area;
-    const canFit = area !== undefined && canLayerFit(layer, area);
-    const wasRejected = selectIsEditRejected(getState());
-    if (canFit) {
-      dispatch(replaceLayer(clampLayerPosition(layer, area), groupKey));
-    } else if (!wasRejected) {
+    const previous = selectEditRejection(getState());
+    if (rejection && !previous) {
       services.playHaptic('warning');
     }
-    if (wasRejected === canFit) {
-      dispatch(setEditRejected(!canFit));
+    if (rejection !== previous) {
+      dispatch(setEditRejection(rejection));
     }
-    return canFit;
   };
 }
 
-/** Moves, rotates and resizes a layer. Returns false if the result was rejected. */
+/** Stores `layer`, or rejects it if it exceeds the print area at its position. */
+export function replaceLayerIfInside(layer: Layer, groupKey?: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const area = findLayer(getState(), layer.id)?.area;
+    if (!area) {
+      return;
+    }
+    if (isLayerInside(layer, area)) {
+      dispatch(replaceLayer(layer, groupKey));
+      dispatch(reportRejection(null));
+    } else {
+      dispatch(reportRejection(canLayerFit(layer, area) ? 'atEdge' : 'tooLarge'));
+    }
+  };
+}
+
+/** A move is clamped to the print area. A resize or rotation that exceeds it is rejected. */
 export function transformLayer(
   layerId: string,
   { factor = 1, ...placement }: LayerTransform,
   groupKey?: string,
-): AppThunk<boolean> {
+): AppThunk<void> {
   return (dispatch, getState) => {
-    const layer = findLayer(getState(), layerId)?.layer;
-    return (
-      layer !== undefined &&
-      dispatch(replaceLayerIfFits({ ...resizeLayer(layer, factor), ...placement }, groupKey))
-    );
+    const match = findLayer(getState(), layerId);
+    if (match) {
+      const layer = { ...resizeLayer(match.layer, factor), ...placement };
+      const isMoved = 'x' in placement || 'y' in placement;
+      const placed = isMoved ? clampLayerPosition(layer, match.area) : layer;
+      dispatch(replaceLayerIfInside(placed, groupKey));
+    }
+  };
+}
+
+/** Rotates a layer towards `rotation`, and stops at the edge of the print area. */
+export function rotateLayer(layerId: string, rotation: number, groupKey?: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const match = findLayer(getState(), layerId);
+    if (match) {
+      const { layer, area } = match;
+      const { frame, rejection } = rotateFrameWithin(getLayerFrame(layer), rotation, area);
+      dispatch(replaceLayer({ ...layer, rotation: frame.rotation }, groupKey));
+      dispatch(reportRejection(rejection));
+    }
+  };
+}
+
+/** Zooms an image layer towards `scale`, and stops at the edge of the print area. */
+export function zoomLayer(layerId: string, scale: number, groupKey?: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const match = findLayer(getState(), layerId);
+    if (match?.layer.type === 'image') {
+      const { layer, area } = match;
+      const start = getLayerFrame(layer);
+      const { frame, rejection } = resizeFrameWithin(start, scale / layer.scale, area);
+      const zoomed = rejection
+        ? resizeLayer(layer, frame.width / start.width)
+        : { ...layer, scale };
+      dispatch(replaceLayer(zoomed, groupKey));
+      dispatch(reportRejection(rejection));
+    }
   };
 }

@@ -1,4 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Rejection } from '../artwork/frameTransform';
 import type { DesignDocument, SideName } from '../artwork/types';
 import { closeAccount } from './sessionSlice';
 
@@ -19,8 +20,8 @@ interface EditorState {
   undoStack: HistoryEntry[];
   redoStack: HistoryEntry[];
   lastGroupKey: string | null;
-  /** The last resize or rotation did not fit in the print area. */
-  isEditRejected: boolean;
+  /** Why the last resize or rotation was rejected, if it was. */
+  editRejection: Rejection | null;
 }
 
 const initialState: EditorState = {
@@ -31,7 +32,7 @@ const initialState: EditorState = {
   undoStack: [],
   redoStack: [],
   lastGroupKey: null,
-  isEditRejected: false,
+  editRejection: null,
 };
 
 /** Leaves out the glyphs, which are large and follow from a layer's other fields. */
@@ -90,8 +91,8 @@ export const editorSlice = createSlice({
     setSelectedLayer(state, action: PayloadAction<string | null>) {
       state.selectedLayerId = action.payload;
     },
-    setEditRejected(state, action: PayloadAction<boolean>) {
-      state.isEditRejected = action.payload;
+    setEditRejection(state, action: PayloadAction<Rejection | null>) {
+      state.editRejection = action.payload;
     },
   },
   extraReducers: builder => builder.addCase(closeAccount, () => initialState),
@@ -103,7 +104,7 @@ export const editorSlice = createSlice({
       state.document?.[state.sideName].layers.find(layer => layer.id === state.selectedLayerId),
     selectCanUndo: state => state.undoStack.length > 0,
     selectCanRedo: state => state.redoStack.length > 0,
-    selectIsEditRejected: state => state.isEditRejected,
+    selectEditRejection: state => state.editRejection,
   },
 });
 
@@ -116,7 +117,7 @@ export const {
   redo,
   showSide,
   setSelectedLayer,
-  setEditRejected,
+  setEditRejection,
 } = editorSlice.actions;
 
 export const {
@@ -126,5 +127,5 @@ export const {
   selectSelectedLayer,
   selectCanUndo,
   selectCanRedo,
-  selectIsEditRejected,
+  selectEditRejection,
 } = editorSlice.selectors;

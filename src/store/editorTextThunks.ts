@@ -13,7 +13,7 @@ import { normalizeText } from '../artwork/text/normalizeText';
 import type { Rectangle, TextLayer } from '../services/api/generatedApi';
 import { loadFont } from '../services/fontLoader';
 import { selectCatalogueIndex } from './catalogueIndex';
-import { addLayer, deleteLayer, replaceLayer, replaceLayerIfFits } from './editorLayerThunks';
+import { addLayer, deleteLayer, replaceLayer, replaceLayerIfInside } from './editorLayerThunks';
 import { findLayer, selectOpenDesign } from './editorSelectors';
 import { selectDraftId } from './editorSlice';
 import type { AppThunk } from './store';
@@ -134,10 +134,14 @@ export function restyleText(
   });
 }
 
-/** Sets the font size, within its range. A size that does not fit after wrapping is rejected. */
-export function setFontSize(layerId: string, requestedSize: number): AppThunk {
+/** Sets the font size, within its range. An increase that exceeds the print area is rejected. */
+export function setFontSize(layer: TextLayer, requestedSize: number): AppThunk {
   const fontSize = clamp(requestedSize, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
-  return editTextLayer(layerId, { fontSize }, (layer, fonts, area) =>
-    replaceLayerIfFits(wrapTextLayer(layer, fonts, area)),
+  if (fontSize <= layer.fontSize) {
+    // Smaller text can be wider, because a wrapped word returns to the previous line.
+    return restyleText(layer.id, { fontSize });
+  }
+  return editTextLayer(layer.id, { fontSize }, (source, fonts, area) =>
+    replaceLayerIfInside(wrapTextLayer(source, fonts, area)),
   );
 }

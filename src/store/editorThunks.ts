@@ -10,7 +10,7 @@ import { selectCatalogueIndex } from './catalogueIndex';
 import { addLayer, changeLayer } from './editorLayerThunks';
 import { selectOpenDesign } from './editorSelectors';
 import { editDocument } from './editorSlice';
-import { loadLayerFonts, setFontSize, setLayerText } from './editorTextThunks';
+import { loadLayerFonts, restyleText, setLayerText } from './editorTextThunks';
 import type { AppThunk } from './store';
 
 /** A small photo starts at this scale even if it prints blurry, so that it can be handled. */
@@ -84,7 +84,7 @@ export function fixPrintFinding({ layer, fix }: PrintFinding): AppThunk {
     if (layer.type === 'text' && 'text' in fix) {
       await dispatch(setLayerText(layer, fix.text ?? ''));
     } else if ('fontSize' in fix && fix.fontSize) {
-      await dispatch(setFontSize(layer.id, fix.fontSize));
+      await dispatch(restyleText(layer.id, { fontSize: fix.fontSize }));
     } else {
       dispatch(changeLayer(layer.id, fix));
     }

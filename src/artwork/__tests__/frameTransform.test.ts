@@ -35,8 +35,40 @@ test('a drag keeps a slight rotation', () => {
   expect(applyChange({ translationX: 10 }, { ...START, rotation: 2 }).frame.rotation).toBe(2);
 });
 
-test('a resize stops at the width of the area', () => {
-  expect(applyChange({ factor: 8 })).toMatchObject({ frame: { width: 400 }, isRejected: true });
+test('a resize stops at the nearest edge without moving the frame', () => {
+  expect(applyChange({ factor: 3 })).toMatchObject({
+    frame: { x: 100, y: 100, width: 200 },
+    rejection: 'atEdge',
+  });
+});
+
+test('a resize of a centred frame stops at the width of the area', () => {
+  expect(applyChange({ factor: 8 }, { ...START, x: 200 })).toMatchObject({
+    frame: { width: 400 },
+    rejection: 'tooLarge',
+  });
+});
+
+test('a rotation stops at the nearest edge without moving the frame', () => {
+  expect(applyChange({ rotation: 60 }, { ...START, y: 40 })).toMatchObject({
+    frame: { x: 100, y: 40, rotation: 19 },
+    rejection: 'atEdge',
+  });
+});
+
+test('a rotation across 180 degrees stops at the edge beyond it', () => {
+  const start = { ...START, y: 40, rotation: 170 };
+
+  expect(applyChange({ rotation: 70 }, start).frame.rotation).toBe(-161);
+});
+
+test('a drag during a pinch is clamped', () => {
+  const previous = applyChange({ factor: 1.5 }).frame;
+
+  expect(applyChange({ factor: 1.5, translationX: -300 }, START, previous)).toMatchObject({
+    frame: { x: 75, width: 150 },
+    rejection: null,
+  });
 });
 
 test('a resize stops at the minimum factor', () => {
@@ -46,7 +78,7 @@ test('a resize stops at the minimum factor', () => {
 test('a rotation that would leave the area is rejected', () => {
   expect(applyChange({ rotation: 20 }, FULL_AREA)).toMatchObject({
     frame: FULL_AREA,
-    isRejected: true,
+    rejection: 'tooLarge',
   });
 });
 

@@ -3,10 +3,16 @@ import { createBlankText } from '../../artwork/layerFactory';
 import { getEffectiveDpi } from '../../artwork/printCheck';
 import { createEditorStore, KIDS_AREA } from '../../testing/editorStore';
 import { AREA, createBox, createText, PHOTO } from '../../testing/layers';
-import { duplicateLayer, reorderLayer, transformLayer } from '../editorLayerThunks';
+import {
+  duplicateLayer,
+  reorderLayer,
+  rotateLayer,
+  transformLayer,
+  zoomLayer,
+} from '../editorLayerThunks';
 import { showSide, undo } from '../editorSlice';
 import { cancelLayerText, restyleText, setFontSize, setLayerText } from '../editorTextThunks';
-import { addImageLayer, changeProduct } from '../editorThunks';
+import { addImageLayer, changeProduct, fixPrintFinding } from '../editorThunks';
 
 const failDownload = () => Promise.reject(new Error('network unavailable'));
 
@@ -36,6 +42,15 @@ describe('layers', () => {
     dispatch(addImageLayer({ ...PHOTO, imageWidth: 1200, imageHeight: 800 }));
 
     expect(getEffectiveDpi(getLayers()[0], 14)).toBeGreaterThanOrEqual(150);
+  });
+
+  test('a new portrait photo has room to rotate', () => {
+    const { dispatch, getLayers } = createEditorStore();
+    dispatch(addImageLayer({ ...PHOTO, imageWidth: 3000, imageHeight: 4000 }));
+
+    dispatch(rotateLayer(getLayers()[0].id, 15));
+
+    expect(getLayers()[0].rotation).toBe(15);
   });
 
   test('a 21st layer is refused with a message', () => {
@@ -77,6 +92,53 @@ describe('layers', () => {
 
     expect(getLayers()).toEqual([layer]);
     expect(services.playHaptic.mock.calls).toEqual([['warning']]);
+  });
+});
+
+describe('a layer near an edge', () => {
+  const layer = createBox({ id: 'a', x: 60 });
+
+  test.each([{ factor: 1.5 }, { rotation: 45 }])('rejects the step %j', transform => {
+    const { dispatch, getLayers, getEditor } = createEditorStore([layer]);
+
+    dispatch(transformLayer('a', transform));
+
+    expect(getLayers()).toEqual([layer]);
+    expect(getEditor().editRejection).toBe('atEdge');
+  });
+
+  test('zooms until it touches the edge', () => {
+    const { dispatch, getLayers } = createEditorStore([layer]);
+
+    dispatch(zoomLayer('a', 1));
+
+    expect(getLayers()).toMatchObject([{ x: 60, scale: expect.closeTo(0.6) }]);
+  });
+
+  test('rotates until it touches the edge', () => {
+    const { dispatch, getLayers } = createEditorStore([layer]);
+
+    dispatch(rotateLayer('a', -45));
+
+    expect(getLayers()).toMatchObject([{ x: 60, rotation: -13 }]);
+  });
+
+  test('rejects a larger font size', async () => {
+    const text = await createText('Hi', { x: 0 });
+    const { dispatch, getLayers } = createEditorStore([text]);
+
+    await dispatch(setFontSize(text, text.fontSize + 2));
+
+    expect(getLayers()).toEqual([text]);
+  });
+
+  test('is still enlarged by the fix for very small text', async () => {
+    const text = await createText('Hi', { x: 0, fontSize: 8 });
+    const { dispatch, getLayers } = createEditorStore([text]);
+
+    await dispatch(fixPrintFinding({ layer: text, fix: { fontSize: 10 } }));
+
+    expect(getLayers()).toMatchObject([{ fontSize: 10 }]);
   });
 });
 
@@ -148,9 +210,9 @@ describe('text style', () => {
     const layer = await createText('WONDERFUL', { fontSize: 200 });
     const { dispatch, getEditor } = createEditorStore([layer]);
 
-    await dispatch(setFontSize(layer.id, layer.fontSize + 2));
+    await dispatch(setFontSize(layer, layer.fontSize + 2));
 
-    expect(getEditor()).toMatchObject({ isEditRejected: true, undoStack: [] });
+    expect(getEditor()).toMatchObject({ editRejection: 'tooLarge', undoStack: [] });
   });
 
   test('a move made while a font downloads is kept', async () => {

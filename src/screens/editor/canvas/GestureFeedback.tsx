@@ -8,15 +8,15 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import type { TransformResult } from '../../../artwork/frameTransform';
-import { selectIsEditRejected, setEditRejected } from '../../../store/editorSlice';
+import { selectEditRejection, setEditRejection } from '../../../store/editorSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { CompactText } from '../CompactText';
 import type { Viewport } from './viewport';
 
-const REJECTION_DURATION_MS = 1600;
+const REJECTION_DURATION_MS = 2400;
 const LABEL_OFFSET = 32;
-const MESSAGES = ['centered', 'straight', 'rejected'] as const;
+const MESSAGES = ['centered', 'straight', 'atEdge', 'tooLarge'] as const;
 
 type Message = (typeof MESSAGES)[number];
 
@@ -29,20 +29,21 @@ interface GestureFeedbackProps {
 export function GestureFeedback({ transform, viewport }: GestureFeedbackProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isEditRejected = useAppSelector(selectIsEditRejected);
+  const editRejection = useAppSelector(selectEditRejection);
 
   useEffect(() => {
-    if (isEditRejected) {
-      AccessibilityInfo.announceForAccessibility(t('editor.canvas.rejected'));
-      const timer = setTimeout(() => dispatch(setEditRejected(false)), REJECTION_DURATION_MS);
+    if (editRejection) {
+      AccessibilityInfo.announceForAccessibility(t(`editor.canvas.${editRejection}`));
+      const timer = setTimeout(() => dispatch(setEditRejection(null)), REJECTION_DURATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [dispatch, isEditRejected, t]);
+  }, [dispatch, editRejection, t]);
 
   const visibleMessage = useDerivedValue((): Message | null => {
     const result = transform.get();
-    if (isEditRejected || result?.isRejected) {
-      return 'rejected';
+    const rejection = result ? result.rejection : editRejection;
+    if (rejection) {
+      return rejection;
     }
     if (result?.isSnappedX || result?.isSnappedY) {
       return 'centered';
@@ -64,6 +65,7 @@ interface FeedbackLabelProps {
 
 function FeedbackLabel({ message, visibleMessage, top }: FeedbackLabelProps) {
   const { t } = useTranslation();
+  const isRejection = message === 'atEdge' || message === 'tooLarge';
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: visibleMessage.get() === message ? 1 : 0,
   }));
@@ -71,7 +73,7 @@ function FeedbackLabel({ message, visibleMessage, top }: FeedbackLabelProps) {
     <Animated.View
       aria-hidden
       testID={`editor-feedback-${message}`}
-      style={[styles.label, message === 'rejected' && styles.rejected, { top }, animatedStyle]}
+      style={[styles.label, isRejection && styles.rejected, { top }, animatedStyle]}
     >
       <CompactText weight="semiBold" color={colors.screen}>
         {t(`editor.canvas.${message}`)}

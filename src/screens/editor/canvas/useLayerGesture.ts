@@ -62,7 +62,7 @@ function createGestureTarget(layer: Layer): GestureTarget {
 
 function getHaptic(previous: TransformResult | null, next: TransformResult): HapticKind | null {
   'worklet';
-  if (next.isRejected && !previous?.isRejected) {
+  if (next.rejection && !previous?.rejection) {
     return 'warning';
   }
   const hasSnapped =

@@ -7,7 +7,7 @@ import type { PrintFinding } from '../../../artwork/printCheck';
 import { Notice } from '../../../components/Notice';
 import { Slider } from '../../../components/Slider';
 import type { ImageLayer } from '../../../services/api/generatedApi';
-import { changeLayer } from '../../../store/editorLayerThunks';
+import { changeLayer, zoomLayer } from '../../../store/editorLayerThunks';
 import type { OpenDesign } from '../../../store/editorSelectors';
 import { fixPrintFinding } from '../../../store/editorThunks';
 import { useAppDispatch } from '../../../store/hooks';
@@ -55,7 +55,7 @@ export function AdjustPanel({ layer, design, finding }: AdjustPanelProps) {
           min={IMAGE_SCALE_RANGE.min}
           max={Math.min(IMAGE_SCALE_RANGE.max, maxFittingScale)}
           step={0.01}
-          onChange={(scale, dragKey) => dispatch(changeLayer(layer.id, { scale }, dragKey))}
+          onChange={(scale, dragKey) => dispatch(zoomLayer(layer.id, scale, dragKey))}
           style={panelStyles.cell}
         />
         <RotationSlider layer={layer} style={panelStyles.cell} />

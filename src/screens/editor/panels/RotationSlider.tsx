@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { ROTATION_RANGE } from '../../../artwork/limits';
 import type { Layer } from '../../../artwork/types';
 import { Slider } from '../../../components/Slider';
-import { transformLayer } from '../../../store/editorLayerThunks';
+import { rotateLayer } from '../../../store/editorLayerThunks';
 import { useAppDispatch } from '../../../store/hooks';
 
 export function RotationSlider({ layer, style }: { layer: Layer; style: StyleProp<ViewStyle> }) {
@@ -17,7 +17,7 @@ export function RotationSlider({ layer, style }: { layer: Layer; style: StylePro
       valueText={t('editor.degrees', { value: Math.round(layer.rotation) })}
       step={1}
       origin={0}
-      onChange={(rotation, dragKey) => dispatch(transformLayer(layer.id, { rotation }, dragKey))}
+      onChange={(rotation, dragKey) => dispatch(rotateLayer(layer.id, rotation, dragKey))}
       style={style}
     />
   );

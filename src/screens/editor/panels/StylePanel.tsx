@@ -76,7 +76,7 @@ export function StylePanel({ layer, side }: { layer: TextLayer; side: Side }) {
             testID="editor-text-size"
             value={Math.round(layer.fontSize)}
             step={FONT_SIZE_STEP}
-            onChange={fontSize => dispatch(setFontSize(layer.id, fontSize))}
+            onChange={fontSize => dispatch(setFontSize(layer, fontSize))}
           />
         </View>
         <Slider
