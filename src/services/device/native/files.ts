@@ -49,6 +49,20 @@ async function writeAtomically(
   }
 }
 
+/** Resolves to the response's status code. */
+function requestDownload(fromUrl: string, toFile: string): Promise<number> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl,
+      toFile,
+      // A copy in the iOS URL cache would outlive sign-out.
+      cacheable: false,
+      // iOS reports an interruption that it could resume only here, and never settles `promise`.
+      resumable: () => reject(new Error('downloadFile was interrupted')),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
 export const files: FileService = {
   async getFileUri(path) {
     const absolutePath = getAbsolutePath(path);
@@ -57,7 +71,7 @@ export const files: FileService = {
   readFile: path => readBytes(getAbsolutePath(path)),
   downloadFile: (url, path) =>
     writeAtomically(path, async partialPath => {
-      const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath }).promise;
+      const statusCode = await requestDownload(url, partialPath);
       if (statusCode !== 200) {
         throw new Error(`Download of ${path} returned status ${statusCode}`);
       }

@@ -109,6 +109,17 @@ test.each([
   expect(readdirSync(fileSystem.CachesDirectoryPath)).toEqual([]);
 });
 
+test('downloadFile rejects when iOS suspends an interrupted transfer', async () => {
+  fileSystem.downloadFile.mockImplementation(({ resumable }) => {
+    resumable({ jobId: 1 });
+    return { jobId: 1, promise: new Promise(() => {}) };
+  });
+
+  await expect(files.downloadFile('test://api/a.webp', 'cache/a.webp')).rejects.toThrow(
+    'interrupted',
+  );
+});
+
 test('getFileUri returns null for a missing file', async () => {
   expect(await files.getFileUri('documents/missing')).toBeNull();
 });
