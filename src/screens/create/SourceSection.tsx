@@ -25,24 +25,23 @@ export function SourceSection() {
   return (
     <View>
       <SectionHeading title={t('create.sources.heading')} />
-      <View style={styles.grid}>
-        {[camera, album, text, library].map(source => (
-          <View key={source.testID} style={styles.cell}>
-            <SourceCard {...source} onPress={() => requireSignIn(source.onPress)} />
-          </View>
-        ))}
+      <View style={styles.inset}>
+        <View style={styles.grid}>
+          {[camera, album, text, library].map(source => (
+            <View key={source.testID} style={styles.cell}>
+              <SourceCard {...source} onPress={() => requireSignIn(source.onPress)} />
+            </View>
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
+  // Yoga resolves a cell's `minWidth` against the grid's parent, so the padding belongs there.
+  inset: { paddingHorizontal: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   // With large text a cell outgrows its half and takes a whole row.
   cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', paddingHorizontal: spacing.xs },
 });

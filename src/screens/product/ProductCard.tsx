@@ -52,6 +52,7 @@ export const ProductCard = memo(function ProductCard({
         weight="semiBold"
         numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.name}
       >
         {style.name}
       </Text>
@@ -72,5 +73,6 @@ export const ProductCard = memo(function ProductCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  tile: { aspectRatio: 5 / 6, marginBottom: spacing.xs },
+  tile: { aspectRatio: 5 / 6 },
+  name: { marginTop: spacing.xs },
 });
