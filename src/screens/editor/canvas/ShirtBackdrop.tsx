@@ -23,6 +23,8 @@ export const ShirtBackdrop = memo(function ShirtBackdrop(props: ShirtBackdropPro
     <Svg width={width} height={height} style={styles.backdrop}>
       {uri ? (
         <Image
+          // On iOS, react-native-svg does not release the previous bitmap when `href` changes.
+          key={uri}
           href={uri}
           x={x - area.x * scale}
           y={y - area.y * scale}
