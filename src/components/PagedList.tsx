@@ -103,7 +103,7 @@ function NextPageFooter({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: (
       {hasFailed ? (
         <Button size="small" variant="tonal" label={t('feed.loadMore')} onPress={() => onRetry()} />
       ) : (
-        <ActivityIndicator aria-label={t('feed.loading')} color={colors.hint} />
+        <ActivityIndicator accessible accessibilityLabel={t('feed.loading')} color={colors.hint} />
       )}
     </View>
   );

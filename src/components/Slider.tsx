@@ -110,7 +110,8 @@ export function Slider(props: SliderProps) {
       <GestureDetector gesture={panGesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives the `slider` role no trait, so VoiceOver could not change the value.
+          accessibilityRole="adjustable"
           aria-label={label}
           // Android accepts only integers here.
           aria-valuemin={Math.round(min / step)}

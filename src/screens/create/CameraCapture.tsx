@@ -72,7 +72,11 @@ export function CameraCapture({ cameras, isImporting, onAccept, onError }: Camer
             />
           )}
           {!hasStarted && (
-            <ActivityIndicator aria-label={t('create.camera.starting')} color={colors.screen} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={t('create.camera.starting')}
+              color={colors.screen}
+            />
           )}
           {photoUri ? (
             <Image

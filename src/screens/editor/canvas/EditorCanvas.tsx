@@ -105,7 +105,8 @@ function CanvasContent(props: EditorCanvasProps & { size: Size }) {
       )}
       {scene.isLoading && (
         <ActivityIndicator
-          aria-label={t('editor.canvas.loading')}
+          accessible
+          accessibilityLabel={t('editor.canvas.loading')}
           color={colors.text}
           style={styles.progress}
         />

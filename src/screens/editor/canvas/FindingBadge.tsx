@@ -7,6 +7,7 @@ import { getLayerBounds } from '../../../artwork/geometry';
 import type { PrintFinding } from '../../../artwork/printCheck';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { fixPrintFinding } from '../../../store/editorThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { radii, shadows, sizes, spacing, tones } from '../../../theme/tokens';
@@ -36,11 +37,13 @@ export function FindingBadge({ finding, viewport, transform }: FindingBadgeProps
   const dispatch = useAppDispatch();
   const animatedStyle = useAnimatedStyle(() => ({ opacity: transform.get() ? 0 : 1 }));
   const color = tones.warning.text;
+  const label = t(`editor.printCheck.${finding.kind}.badge`);
+  useAnnouncement(label);
   const badge = (
     <View style={styles.badge}>
       <Icon glyph={TriangleAlert} size={15} color={color} strokeWidth={2} />
       <CompactText weight="medium" color={color}>
-        {t(`editor.printCheck.${finding.kind}.badge`)}
+        {label}
       </CompactText>
       {finding.fix && (
         <CompactText weight="semiBold" color={color} style={styles.fix}>
@@ -51,7 +54,7 @@ export function FindingBadge({ finding, viewport, transform }: FindingBadgeProps
   );
   return (
     <View style={[styles.row, { top: getBadgeTop(finding, viewport) }]}>
-      <Animated.View aria-live="polite" style={animatedStyle}>
+      <Animated.View style={animatedStyle}>
         {finding.fix ? (
           <Touchable onPress={() => dispatch(fixPrintFinding(finding))} style={styles.target}>
             {badge}
