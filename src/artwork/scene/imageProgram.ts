@@ -18,7 +18,12 @@ const compiledShaders = new WeakMap<Shader, SkRuntimeEffect | null>();
 
 function compileShader(common: Shader, shader: Shader): SkRuntimeEffect | null | undefined {
   if (!compiledShaders.has(shader)) {
-    compiledShaders.set(shader, Skia.RuntimeEffect.Make(common.source + shader.source));
+    try {
+      compiledShaders.set(shader, Skia.RuntimeEffect.Make(common.source + shader.source));
+    } catch {
+      // For SkSL that this app version cannot compile, a phone throws and CanvasKit returns null.
+      compiledShaders.set(shader, null);
+    }
   }
   return compiledShaders.get(shader);
 }
