@@ -1,4 +1,4 @@
-from httpx import ASGITransport, AsyncClient
+from httpx2 import ASGITransport, AsyncClient
 
 from dev.processes import find_free_port
 from inkloom.app import create_app

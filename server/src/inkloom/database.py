@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, MetaData, NullPool, Text, func, make_url
+from sqlalchemy import URL, DateTime, MetaData, NullPool, Text, func, make_url, select
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -41,6 +41,12 @@ def create_database_engine(database_url: str | URL, pool_size: int | None = None
         hide_parameters=True,
         **pool_options,
     )
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str, *, shared: bool = False) -> None:
+    """Wait for the lock `name`, and hold it until the transaction ends."""
+    lock_function = func.pg_advisory_xact_lock_shared if shared else func.pg_advisory_xact_lock
+    await session.execute(select(lock_function(func.hashtextextended(name, 0))))
 
 
 class DatabaseUnreachableError(Exception):

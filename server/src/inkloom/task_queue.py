@@ -11,7 +11,7 @@ from datetime import timedelta
 from typing import TypeVar
 
 from celery import Celery
-from kombu.exceptions import OperationalError
+from celery.exceptions import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.settings import Settings

@@ -3,7 +3,7 @@ from secrets import token_urlsafe
 
 import pytest
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from httpx import URL, AsyncClient
+from httpx2 import URL, AsyncClient
 from sqlalchemy import update
 
 from dev.openid_server import DEMO_IDENTITY, run_openid_server

@@ -1,7 +1,7 @@
 """Points the shared fixtures at real processes: two APIs, a worker, PostgreSQL and Redis."""
 
 import pytest
-from httpx import AsyncClient, AsyncHTTPTransport, Limits
+from httpx2 import AsyncClient, AsyncHTTPTransport, Limits
 
 from dev.catalogue import import_repository_catalogue
 from dev.payment_gateway import FakePaymentGateway

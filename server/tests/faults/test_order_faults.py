@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from httpx import TransportError
+from httpx2 import TransportError
 from redis import Redis
 
 from dev.payment_gateway import DECLINED_CARD, TIMEOUT_CARD, UNRESPONSIVE_CARD

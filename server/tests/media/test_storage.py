@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 from moto.server import ThreadedMotoServer
 
@@ -11,7 +11,7 @@ def s3_endpoint():
     port = find_free_port()
     server = ThreadedMotoServer("127.0.0.1", port, verbose=False)
     server.start()
-    httpx.put(f"http://127.0.0.1:{port}/media").raise_for_status()
+    httpx2.put(f"http://127.0.0.1:{port}/media").raise_for_status()
     yield f"http://127.0.0.1:{port}"
     server.stop()
 

@@ -1,30 +1,15 @@
-from collections.abc import Awaitable, Callable
-from typing import Annotated, TypeVar
+from typing import Annotated
 from uuid import UUID
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import User
-from inkloom.cli.runner import load_settings, run_command
+from inkloom.cli.runner import load_settings, run_transaction
 from inkloom.designs.models import Design
 from inkloom.moderation import operations
 from inkloom.moderation.models import Report
-from inkloom.resources import Resources
-
-ResultT = TypeVar("ResultT")
 
 app = typer.Typer(help="Review reports, remove designs and suspend users.", no_args_is_help=True)
-
-
-def run_transaction(
-    context: typer.Context, operation: Callable[[AsyncSession], Awaitable[ResultT]]
-) -> ResultT:
-    async def run_operation(resources: Resources) -> ResultT:
-        async with resources.begin_transaction() as session:
-            return await operation(session)
-
-    return run_command(context, run_operation)
 
 
 def format_report(report: Report, user: User, design: Design | None, public_url: str) -> str:

@@ -4,9 +4,10 @@ from typing import Annotated
 
 import typer
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import User
-from inkloom.cli.runner import exit_with_error, run_command
+from inkloom.cli.runner import exit_with_error, run_command, run_transaction
 from inkloom.orders import fulfilment
 from inkloom.orders.documents import render_document
 from inkloom.orders.models import Order, OrderStatus
@@ -28,14 +29,11 @@ def list_orders(
 ) -> None:
     """List orders, newest first."""
 
-    async def load_orders(resources: Resources) -> Sequence[Order]:
+    async def load_orders(session: AsyncSession) -> Sequence[Order]:
         query = select(Order).filter_by(status=status) if status else select(Order)
-        async with resources.begin_transaction() as session:
-            return (
-                await session.scalars(query.order_by(Order.number.desc()).limit(limit + 1))
-            ).all()
+        return (await session.scalars(query.order_by(Order.number.desc()).limit(limit + 1))).all()
 
-    orders = run_command(context, load_orders)
+    orders = run_transaction(context, load_orders)
     typer.echo(
         ROW_FORMAT.format(
             "Number", "Placed (UTC)", "Status", "Total", "Country", "Shirts", "Design"
@@ -61,13 +59,12 @@ def list_orders(
 def show_order(context: typer.Context, order_reference: OrderReference) -> None:
     """Show an order with its timeline and any pending jobs."""
 
-    async def describe_order(resources: Resources) -> str:
-        async with resources.begin_transaction() as session:
-            order = await fulfilment.get_order(session, order_reference)
-            buyer = await session.get_one(User, order.buyer_id)
+    async def describe_order(session: AsyncSession) -> str:
+        order = await fulfilment.get_order(session, order_reference)
+        buyer = await session.get_one(User, order.buyer_id)
         return render_document("summary", order, buyer_email=buyer.email)
 
-    typer.echo(run_command(context, describe_order), nl=False)
+    typer.echo(run_transaction(context, describe_order), nl=False)
 
 
 @app.command("set-status")
@@ -79,13 +76,12 @@ def set_status(
 ) -> None:
     """Move an order to its next status. Cancelling a paid order refunds it."""
 
-    async def update_order(resources: Resources) -> int:
-        async with resources.begin_transaction() as session:
-            order = await fulfilment.get_order(session, order_reference)
-            await fulfilment.set_order_status(session, order, status, tracking_number)
+    async def update_order(session: AsyncSession) -> int:
+        order = await fulfilment.get_order(session, order_reference)
+        await fulfilment.set_order_status(session, order, status, tracking_number)
         return order.number
 
-    typer.echo(f"Order {run_command(context, update_order)} is {status}")
+    typer.echo(f"Order {run_transaction(context, update_order)} is {status}")
 
 
 @app.command("export")

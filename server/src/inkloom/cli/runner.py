@@ -5,6 +5,7 @@ from typing import NoReturn, TypeVar
 import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.database import DatabaseUnreachableError
 from inkloom.errors import ApiError
@@ -47,3 +48,13 @@ def run_command(
         return asyncio.run(run_with_resources())
     except ApiError as error:
         exit_with_error(error.body.message)
+
+
+def run_transaction(
+    context: typer.Context, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
+    async def run_operation(resources: Resources) -> ResultT:
+        async with resources.begin_transaction() as session:
+            return await operation(session)
+
+    return run_command(context, run_operation)

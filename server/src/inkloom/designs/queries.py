@@ -10,8 +10,6 @@ from sqlalchemy import (
     false,
     literal_column,
     select,
-    true,
-    tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, undefer
@@ -20,7 +18,6 @@ from inkloom.accounts.models import IS_USER_ACTIVE, User
 from inkloom.designs.models import Design
 from inkloom.errors import ForbiddenError, NotFoundError
 from inkloom.moderation.models import Block
-from inkloom.pagination import TimeCursor
 from inkloom.social.models import Like
 
 # A bound parameter would keep a generic query plan from using the partial indexes.
@@ -48,12 +45,6 @@ def select_visible_designs(viewer_id: UUID | None) -> Select[Design, bool]:
         .options(contains_eager(Design.owner))
         .where(IS_DESIGN_PUBLIC | is_own, is_user_visible(viewer_id))
     )
-
-
-def is_after_cursor(cursor: TimeCursor | None) -> ColumnElement[bool]:
-    if cursor is None:
-        return true()
-    return tuple_(Design.published_at, Design.id) < (cursor.time, cursor.id)
 
 
 async def get_visible_design(

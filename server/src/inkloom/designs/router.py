@@ -14,7 +14,6 @@ from inkloom.designs.previews import PreviewName, get_preview_key
 from inkloom.designs.queries import (
     IS_DESIGN_PUBLIC,
     get_own_design,
-    is_after_cursor,
     select_visible_designs,
 )
 from inkloom.designs.schemas import (
@@ -31,9 +30,7 @@ from inkloom.pagination import (
     DEFAULT_PAGE_SIZE,
     CursorParameter,
     LimitParameter,
-    TimeCursor,
-    decode_cursor,
-    split_page,
+    load_page,
 )
 
 router = APIRouter(prefix="/designs", tags=["designs"])
@@ -60,14 +57,8 @@ async def list_designs(
         query = query.where(Design.owner_id == owner_id)
     if visibility:
         query = query.where(Design.visibility == visibility)
-    result = await session.execute(
-        query.where(is_after_cursor(decode_cursor(cursor, TimeCursor) if cursor else None))
-        .order_by(Design.published_at.desc(), Design.id.desc())
-        .limit(limit + 1)
-    )
-    rows, next_cursor = split_page(
-        result.all(), limit, lambda row: TimeCursor(time=row[0].published_at, id=row[0].id)
-    )
+    sort_key = (Design.published_at, Design.id)
+    rows, next_cursor = await load_page(session, query, sort_key, cursor, limit)
     items = [serialize_summary(resources.settings, *row) for row in rows]
     return DesignPage(items=items, next_cursor=next_cursor)
 

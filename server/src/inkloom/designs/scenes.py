@@ -8,7 +8,17 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from inkloom.catalogue.models import CatalogueEntry, Effect, Filter, Font, Shader, StockPhoto, Style
+from inkloom.catalogue.models import (
+    COMMON_SHADER_ID,
+    CUTOUT_SHADER_ID,
+    CatalogueEntry,
+    Effect,
+    Filter,
+    Font,
+    Shader,
+    StockPhoto,
+    Style,
+)
 from inkloom.catalogue.schemas import PhotoCredit
 from inkloom.designs.models import Design
 from inkloom.designs.stored_side import StoredSide
@@ -99,8 +109,8 @@ async def resolve_side(
             pixels_per_cm=style.pixels_per_cm,
             layers=side.layers,
             filter_matrix=filters[0].matrix if filters else None,
-            common_shader_source=(await session.get_one(Shader, "common")).source,
-            cutout_shader_source=(await session.get_one(Shader, "cutout")).source,
+            common_shader_source=(await session.get_one(Shader, COMMON_SHADER_ID)).source,
+            cutout_shader_source=(await session.get_one(Shader, CUTOUT_SHADER_ID)).source,
             effects={effect.id: await load_effect_program(session, effect) for effect in effects},
             images={
                 str(image.id): ImageSource.model_validate(image, from_attributes=True)

@@ -1,9 +1,10 @@
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from inkloom.database import acquire_advisory_lock
 from inkloom.designs.content import DesignContent, prepare_content
 from inkloom.designs.models import Design
 from inkloom.designs.previews import copy_previews, get_preview_prefix
@@ -53,8 +54,7 @@ async def apply_edit(
 
 async def find_design_id(session: AsyncSession, user_id: UUID, idempotency_key: str) -> UUID | None:
     """Find the design that has `idempotency_key`, after any concurrent save with that key ends."""
-    lock_key = func.hashtextextended(f"design:{user_id}:{idempotency_key}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"design:{user_id}:{idempotency_key}")
     return await session.scalar(
         select(Design.id).filter_by(owner_id=user_id, idempotency_key=idempotency_key)
     )

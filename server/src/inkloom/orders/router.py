@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
 from inkloom.accounts.dependencies import CurrentUser
 from inkloom.accounts.rate_limits import enforce_rate_limit
@@ -18,9 +18,7 @@ from inkloom.pagination import (
     DEFAULT_PAGE_SIZE,
     CursorParameter,
     LimitParameter,
-    TimeCursor,
-    decode_cursor,
-    split_page,
+    load_page,
 )
 
 router = APIRouter(tags=["orders"])
@@ -37,16 +35,9 @@ async def list_orders(
     limit: LimitParameter = DEFAULT_PAGE_SIZE,
 ) -> OrderPage:
     query = select(Order).where(Order.buyer_id == user.id, ~Order.hidden)
-    if cursor:
-        position = decode_cursor(cursor, TimeCursor)
-        query = query.where(tuple_(Order.created_at, Order.id) < (position.time, position.id))
-    rows = await session.scalars(
-        query.order_by(Order.created_at.desc(), Order.id.desc()).limit(limit + 1)
-    )
-    orders, next_cursor = split_page(
-        rows.all(), limit, lambda order: TimeCursor(time=order.created_at, id=order.id)
-    )
-    items = [serialize_summary(resources.settings, order) for order in orders]
+    sort_key = (Order.created_at, Order.id)
+    rows, next_cursor = await load_page(session, query, sort_key, cursor, limit)
+    items = [serialize_summary(resources.settings, order) for (order,) in rows]
     return OrderPage(items=items, next_cursor=next_cursor)
 
 

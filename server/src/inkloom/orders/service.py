@@ -1,9 +1,10 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.catalogue.models import Style
+from inkloom.database import acquire_advisory_lock
 from inkloom.designs.models import Design
 from inkloom.designs.previews import copy_previews
 from inkloom.designs.queries import get_visible_design
@@ -81,8 +82,7 @@ async def find_repeated_order(
     session: AsyncSession, buyer_id: UUID, idempotency_key: str
 ) -> Order | None:
     """Lock the order that has `idempotency_key`, after any concurrent request with it ends."""
-    lock_key = func.hashtextextended(f"order:{buyer_id}:{idempotency_key}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"order:{buyer_id}:{idempotency_key}")
     query = select(Order).filter_by(buyer_id=buyer_id, idempotency_key=idempotency_key)
     return await session.scalar(query.with_for_update())
 

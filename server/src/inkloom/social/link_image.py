@@ -5,6 +5,7 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 from inkloom.designs.previews import get_preview_key, get_preview_prefix
+from inkloom.media.images import encode_image
 from inkloom.resources import Resources
 
 LINK_IMAGE_SIZE = (1200, 630)
@@ -20,9 +21,7 @@ def render_link_image(preview: bytes) -> bytes:
     image = Image.new("RGB", LINK_IMAGE_SIZE, BACKGROUND_COLOR)
     offset = ((image.width - shirt.width) // 2, (image.height - shirt.height) // 2)
     image.paste(shirt, offset, mask=shirt)
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY, subsampling=0)
-    return output.getvalue()
+    return encode_image(image, "JPEG", quality=JPEG_QUALITY, subsampling=0)
 
 
 async def load_link_image(resources: Resources, preview_version: str, side_name: str) -> bytes:

@@ -6,30 +6,30 @@ then `users` rows, then `designs` rows, each by ascending id.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User
 from inkloom.accounts.sessions import create_session_error
+from inkloom.database import acquire_advisory_lock
 from inkloom.designs.models import Design
 
 
-def get_relation_lock_key(user_id: UUID) -> ColumnElement[int]:
-    return func.hashtextextended(f"relations:{user_id}", 0)
+def get_relation_lock_name(user_id: UUID) -> str:
+    return f"relations:{user_id}"
 
 
 async def lock_relations_shared(session: AsyncSession, actor_id: UUID, *other_ids: UUID) -> None:
     """Defer the deletion of these accounts, and fail if that of `actor_id` has just committed."""
     for user_id in sorted({actor_id, *other_ids}):
-        lock_key = get_relation_lock_key(user_id)
-        await session.execute(select(func.pg_advisory_xact_lock_shared(lock_key)))
+        await acquire_advisory_lock(session, get_relation_lock_name(user_id), shared=True)
     if not await session.scalar(select(User.id).where(User.id == actor_id, IS_USER_ACTIVE)):
         raise create_session_error()
 
 
 async def lock_relations_exclusive(session: AsyncSession, user_id: UUID) -> None:
     """Defer every other change to the likes, follows and blocks of `user_id`."""
-    await session.execute(select(func.pg_advisory_xact_lock(get_relation_lock_key(user_id))))
+    await acquire_advisory_lock(session, get_relation_lock_name(user_id))
 
 
 async def lock_rows(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
@@ -12,7 +12,7 @@ from inkloom.designs.models import Design
 from inkloom.designs.queries import is_user_visible
 from inkloom.errors import NotFoundError
 from inkloom.moderation.models import Block
-from inkloom.pagination import TimeCursor, decode_cursor, split_page
+from inkloom.pagination import load_page
 from inkloom.social.models import Follow
 from inkloom.social.schemas import ListedUser, Profile, UserPage
 
@@ -66,23 +66,11 @@ async def load_user_page(
     is_followed = exists().where(
         viewer_follow.follower_id == viewer_id, viewer_follow.followee_id == User.id
     )
-    query = (
-        select(User, is_followed, relation.created_at)
-        .join(relation, listed_id_column == User.id)
-        .where(condition)
-        .order_by(relation.created_at.desc(), listed_id_column.desc())
-        .limit(limit + 1)
-    )
-    if cursor:
-        position = decode_cursor(cursor, TimeCursor)
-        sort_key = tuple_(relation.created_at, listed_id_column)
-        query = query.where(sort_key < (position.time, position.id))
-    result = await session.execute(query)
-    rows, next_cursor = split_page(
-        result.all(), limit, lambda row: TimeCursor(time=row.created_at, id=row.User.id)
-    )
+    query = select(User, is_followed).join(relation, listed_id_column == User.id).where(condition)
+    sort_key = (relation.created_at, listed_id_column)
+    rows, next_cursor = await load_page(session, query, sort_key, cursor, limit)
     items = [
         ListedUser(**dict(PublicUser.model_validate(user)), following=following)
-        for user, following, _ in rows
+        for user, following in rows
     ]
     return UserPage(items=items, next_cursor=next_cursor)

@@ -3,7 +3,6 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from babel.numbers import format_currency, get_currency_precision
 from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
@@ -14,6 +13,7 @@ from inkloom.designs.queries import get_visible_design
 from inkloom.designs.serializers import load_detail
 from inkloom.errors import NotFoundError
 from inkloom.media.responses import REVOCABLE_CACHE_CONTROL, create_file_not_found_error
+from inkloom.orders.pricing import format_price
 from inkloom.settings import Settings
 from inkloom.social.link_image import LINK_IMAGE_SIZE, load_link_image
 
@@ -42,11 +42,6 @@ def render_page(
     return HTMLResponse(html, status, PAGE_HEADERS)
 
 
-def format_base_price(style: Style) -> str:
-    amount = style.base_price / 10 ** get_currency_precision(style.currency)
-    return format_currency(amount, style.currency, locale="en")
-
-
 @router.get("/{design_id}")
 async def get_share_page(
     design_id: str, session: DatabaseSession, resources: AppResources
@@ -59,13 +54,14 @@ async def get_share_page(
     style = await session.get_one(Style, design.style_id)
     brand = await session.get_one(Brand, style.brand_id)
     color = await session.get_one(StyleColor, design.color_id)
+    is_available = brand.active and style.active and color.active
     return render_page(
         resources.settings,
         "design.html.jinja",
         HTTPStatus.OK,
         design=design,
         product=f"{brand.name} {style.name} · {color.name}",
-        price=format_base_price(style) if brand.active and style.active and color.active else None,
+        price=format_price(style.base_price, style.currency) if is_available else None,
         # Messengers cache by URL, so the query changes with each edit.
         image_url=f"{design.share_url}/preview.jpg?v={design.updated_at.timestamp()}",
         image_size=LINK_IMAGE_SIZE,

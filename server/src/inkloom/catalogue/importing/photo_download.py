@@ -8,14 +8,13 @@ from hashlib import sha256
 from pathlib import Path
 from typing import Annotated
 
-import httpx
+import httpx2
 from pydantic import Field, HttpUrl
 
 from inkloom.catalogue.importing.cells import LOWER_CASE
-from inkloom.catalogue.importing.photo_files import normalize_image
 from inkloom.catalogue.importing.photos import MANIFEST_NAME, PhotoRow
 from inkloom.errors import InvalidInputError
-from inkloom.media.images import decode_image
+from inkloom.media.images import decode_image, normalize_image
 
 CONNECTION_COUNT = 4
 TIMEOUT_SECONDS = 30
@@ -38,16 +37,16 @@ def has_checksum(path: Path, expected_sha256: str) -> bool:
     return sha256(path.read_bytes()).hexdigest() == expected_sha256
 
 
-def download_remainder(client: httpx.Client, url: str, partial_path: Path) -> None:
+def download_remainder(client: httpx2.Client, url: str, partial_path: Path) -> None:
     """Append the missing bytes, or replace the file if the server ignores `Range`."""
     offset = partial_path.stat().st_size if partial_path.exists() else 0
     headers = {"Range": f"bytes={offset}-"} if offset else {}
     with client.stream("GET", url, headers=headers) as response:
-        if offset and response.status_code == httpx.codes.REQUESTED_RANGE_NOT_SATISFIABLE:
+        if offset and response.status_code == httpx2.codes.REQUESTED_RANGE_NOT_SATISFIABLE:
             return
         if not response.is_success:
             raise ValueError(f"the server returned status {response.status_code}")
-        is_remainder = response.status_code == httpx.codes.PARTIAL_CONTENT
+        is_remainder = response.status_code == httpx2.codes.PARTIAL_CONTENT
         with partial_path.open("ab" if is_remainder else "wb") as file:
             for chunk in response.iter_bytes():
                 file.write(chunk)
@@ -56,7 +55,7 @@ def download_remainder(client: httpx.Client, url: str, partial_path: Path) -> No
                     raise ValueError(f"the file is larger than {MAX_FILE_BYTES} bytes")
 
 
-def download_original(client: httpx.Client, row: DownloadRow, partial_path: Path) -> None:
+def download_original(client: httpx2.Client, row: DownloadRow, partial_path: Path) -> None:
     is_resumed = partial_path.exists()
     download_remainder(client, str(row.original_url), partial_path)
     if has_checksum(partial_path, row.original_sha256):
@@ -67,7 +66,7 @@ def download_original(client: httpx.Client, row: DownloadRow, partial_path: Path
     download_original(client, row, partial_path)
 
 
-def download_photo(client: httpx.Client, row: DownloadRow, output_directory: Path) -> None:
+def download_photo(client: httpx2.Client, row: DownloadRow, output_directory: Path) -> None:
     """Create `row.file` atomically, so that its presence means that it passed the checksum."""
     path = output_directory / row.file
     if path.exists():
@@ -100,7 +99,7 @@ def download_photo_pack(
     connection_failure_count = 0
     # A byte offset refers to the unencoded file.
     headers = {"Accept-Encoding": "identity"}
-    with httpx.Client(headers=headers, timeout=TIMEOUT_SECONDS, follow_redirects=True) as client:
+    with httpx2.Client(headers=headers, timeout=TIMEOUT_SECONDS, follow_redirects=True) as client:
         executor = ThreadPoolExecutor(CONNECTION_COUNT)
         jobs = {executor.submit(download_photo, client, row, output_directory): row for row in rows}
         try:
@@ -108,7 +107,7 @@ def download_photo_pack(
                 advance_progress()
                 if error := job.exception():
                     problems.append(describe_failure(jobs[job], error))
-                    connection_failure_count += isinstance(error, httpx.TransportError)
+                    connection_failure_count += isinstance(error, httpx2.TransportError)
                 if connection_failure_count >= MAX_CONNECTION_FAILURE_COUNT:
                     break
         finally:

@@ -10,11 +10,11 @@ from inkloom.media.images import (
     ACCEPTED_FORMATS,
     EDITOR_LONG_SIDE,
     MAX_LONG_SIDE,
-    convert_to_srgb,
     decode_image,
     downscale_image,
     encode_image,
     fit_size,
+    normalize_image,
 )
 
 EXTENSIONS = {"JPEG": "jpg", "PNG": "png", "WEBP": "webp"}
@@ -53,10 +53,6 @@ def is_normalized(content: bytes) -> bool:
         and not getattr(image, "is_animated", False)
         and all(str(key).startswith(STRUCTURAL_INFO_PREFIXES) for key in image.info)
     )
-
-
-def normalize_image(image: Image.Image) -> Image.Image:
-    return downscale_image(convert_to_srgb(image), MAX_LONG_SIDE)
 
 
 def encode_photo(image: Image.Image, quality: int) -> EncodedImage:
