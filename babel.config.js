@@ -6,7 +6,7 @@ const {
 
 module.exports = api => {
   api.cache.using(getBuildCacheKey);
-  validateBuildVariables({ isRelease: api.env('production') });
+  validateBuildVariables({ isRelease: api.env() === 'production' });
   return {
     presets: ['module:@react-native/babel-preset'],
     // zod uses `export * as`. The worklets plugin must be last.

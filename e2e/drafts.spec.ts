@@ -1,9 +1,9 @@
 import { createUser } from './support/api';
 import { fillField, openApp, openTab, pressButton } from './support/app';
+import { signIn } from './support/auth';
 import {
   createAlbumPhoto,
   expectLayerCount,
-  fillSignInForm,
   openCreateTab,
   openSaveDialog,
   pickAlbumFile,
@@ -47,8 +47,7 @@ test('a guest who chooses a template signs in and then edits it', async ({ page 
   await openTab(page, 'Create');
 
   await pressButton(page, 'Salt Water Swim Club template');
-  await fillSignInForm(page, await createUser());
-  await pressButton(page, 'Sign in');
+  await signIn(page, await createUser());
 
   await expectLayerCount(page, 4);
 });

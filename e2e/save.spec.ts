@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import type { DesignPage } from '../src/services/api/generatedApi';
 import { createDesign, createUser, type TestUser } from './support/api';
 import { fillField, openApp, pressButton } from './support/app';
+import { fillSignInForm } from './support/auth';
 import {
   createAlbumPhoto,
   expectLayerCount,
-  fillSignInForm,
   openCreateTab,
   openSaveDialog,
   pickAlbumFile,

@@ -11,10 +11,14 @@ async function fillCredentials(page: Page, { email, password }: Credentials): Pr
   await fillField(page, 'Password', password);
 }
 
-/** Starts on the Welcome screen. */
-export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+/** Starts on the Welcome screen, and leaves pressing "Sign in" to the caller. */
+export async function fillSignInForm(page: Page, credentials: Credentials): Promise<void> {
   await pressButton(page, 'Continue with email');
   await fillCredentials(page, credentials);
+}
+
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await fillSignInForm(page, credentials);
   await pressButton(page, 'Sign in');
 }
 

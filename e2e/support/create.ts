@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DesignDetail } from '../../src/services/api/generatedApi';
 import { createUser, getCatalogue, guestClient, type TestUser } from './api';
-import { fillField, openApp, openTab, pressButton } from './app';
+import { openApp, openTab, pressButton } from './app';
 
 export interface AlbumFile {
   name: string;
@@ -58,11 +58,4 @@ export async function submitSave(page: Page, button = 'Save'): Promise<DesignDet
   ]);
   await expect(page.getByTestId('editor-canvas')).toHaveCount(0);
   return response.json();
-}
-
-/** Fills in the form behind the Welcome screen, and leaves pressing "Sign in" to the caller. */
-export async function fillSignInForm(page: Page, { email, password }: TestUser): Promise<void> {
-  await pressButton(page, 'Continue with email');
-  await fillField(page, 'Email', email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
 }

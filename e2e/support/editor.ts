@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DesignDetail } from '../../src/services/api/generatedApi';
 import { fillField, openTab, pressButton } from './app';
+import { submitSave } from './create';
 import { getBox } from './touch';
 
 /** The element over a layer on the canvas, named by its text or its photo's title. */
@@ -73,10 +74,5 @@ export async function saveDesign(
   await pressButton(page, 'Save');
   await fillField(page, 'Title', title);
   await page.getByRole('radio', { name: visibility }).click();
-  const response = page.waitForResponse(
-    candidate => /\/designs/.test(candidate.url()) && /POST|PUT/.test(candidate.request().method()),
-  );
-  await pressButton(page, 'Save');
-  expect((await response).ok(), await (await response).text()).toBe(true);
-  return (await response).json();
+  return submitSave(page);
 }

@@ -7,7 +7,7 @@ const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to
 export const test = baseTest.extend({
   async context({ context }, use) {
     const errors: string[] = [];
-    context.on('weberror', error => errors.push(error.error().stack || error.error().message));
+    context.on('weberror', error => errors.push(error.error().stack || String(error.error())));
     context.on('console', message => {
       if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
         errors.push(message.text());

@@ -17,10 +17,9 @@ export function useCachedImage(url: string): { uri: string | null; hasFailed: bo
     let isCurrent = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     async function loadImage(retryCount: number): Promise<void> {
-      const uri = await cacheFile(services, url).then(
-        cachedPath => services.files.getFileUri(cachedPath),
-        () => null,
-      );
+      const uri = await cacheFile(services, url)
+        .then(cachedPath => services.files.getFileUri(cachedPath))
+        .catch(() => null);
       if (!isCurrent) {
         return;
       }

@@ -1,5 +1,6 @@
 import { API_TAGS, baseApi } from '../services/api/baseApi';
 import type { SessionGrant } from '../services/api/generatedApi';
+import type { FileService } from '../services/device/deviceServices';
 import { IMAGE_CACHE_DIRECTORY } from '../services/fileCache';
 import { deleteStoredValues, DEVICE_SCOPE, readStoredValue } from '../services/storedValues';
 import {
@@ -44,24 +45,29 @@ export function startSession({ token, user }: SessionGrant): AppThunk {
  * under its id, for its next sign-in, unless `deleteDrafts` is set.
  */
 export function endSession({ deleteDrafts = false } = {}): AppThunk {
-  return async (dispatch, getState, { services: { files, keychain } }) => {
+  return async (dispatch, getState, { services: { files, keychain, recordError } }) => {
     const accountId = selectOpenAccountId(getState());
     if (!accountId) {
       return;
     }
-    await keychain.clearToken();
-    const cachedImages = await files.listFiles(IMAGE_CACHE_DIRECTORY);
-    const userImages = cachedImages.filter(
-      ({ path }) => !path.startsWith(`${IMAGE_CACHE_DIRECTORY}/catalogue_`),
-    );
-    await Promise.all(userImages.map(({ path }) => files.deletePath(path)));
+    // A step that fails must not leave the account open or skip the remaining steps.
+    await keychain.clearToken().catch(recordError);
+    await deleteUserImages(files).catch(recordError);
     dispatch(closeAccount());
     dispatch(baseApi.util.resetApiState());
-    await deleteStoredValues(accountId, deleteDrafts ? '' : 'cache/');
+    await deleteStoredValues(accountId, deleteDrafts ? '' : 'cache/').catch(recordError);
     if (deleteDrafts) {
-      await files.deletePath(`documents/accounts/${accountId}`);
+      await files.deletePath(`documents/accounts/${accountId}`).catch(recordError);
     }
   };
+}
+
+async function deleteUserImages(files: FileService): Promise<void> {
+  const cachedImages = await files.listFiles(IMAGE_CACHE_DIRECTORY);
+  const userImages = cachedImages.filter(
+    ({ path }) => !path.startsWith(`${IMAGE_CACHE_DIRECTORY}/catalogue_`),
+  );
+  await Promise.all(userImages.map(({ path }) => files.deletePath(path)));
 }
 
 /** Signing out also works offline: the token is then erased from the phone but not revoked. */

@@ -1,3 +1,5 @@
+import { setHttpAdapter } from './httpAdapter';
+
 export function createStockPhoto(title, overrides = {}) {
   const id = title.toLowerCase().replaceAll(' ', '-');
   return {
@@ -48,8 +50,6 @@ export function createCatalogue(overrides = {}) {
 /** Answers every request of `store` with `catalogue`, and returns the mock axios adapter. */
 export function mockCatalogueServer(store, catalogue) {
   const adapter = jest.fn(async () => ({ status: 200, headers: { etag: '"1"' }, data: catalogue }));
-  store.dispatch((_dispatch, _getState, { httpClient }) => {
-    httpClient.defaults.adapter = adapter;
-  });
+  setHttpAdapter(store, adapter);
   return adapter;
 }

@@ -10,6 +10,7 @@ import { openAccount } from '../store/sessionSlice';
 import { createStore } from '../store/store';
 import { createCatalogue } from './catalogueFixtures';
 import { createImageBytes, writeTemporaryFile } from './fakeImages';
+import { setHttpAdapter } from './httpAdapter';
 import { AREA, createPhoto } from './layers';
 
 function createImageDocument(image) {
@@ -110,11 +111,9 @@ export function mockDesignServer(store) {
     'put /designs/saved-design': server.updateDesign,
     'patch /designs/saved-design': server.updateDesign,
   };
-  store.dispatch((_dispatch, _getState, { httpClient }) => {
-    httpClient.defaults.adapter = async config => {
-      const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-      return { data: await handlers[`${config.method} ${config.url}`]({ ...config, body }) };
-    };
+  setHttpAdapter(store, async config => {
+    const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    return { data: await handlers[`${config.method} ${config.url}`]({ ...config, body }) };
   });
   return server;
 }

@@ -3,6 +3,7 @@ import { createDocument } from '../artwork/layerFactory';
 import { setCatalogue } from '../store/catalogueSlice';
 import { openDocument } from '../store/editorSlice';
 import { createStore } from '../store/store';
+import { createCatalogue } from './catalogueFixtures';
 import { createFakeServices } from './fakeServices';
 import { PACKAGE_FONTS, readPackageFont } from './fonts';
 import { AREA } from './layers';
@@ -31,7 +32,7 @@ const createColor = styleId => ({
 
 let storeCount = 0;
 
-function createCatalogue() {
+function createEditorCatalogue() {
   // Parsed fonts are cached by URL, so each store has its own URLs.
   const directory = `/fonts/${storeCount++}`;
   const fonts = PACKAGE_FONTS.map(font => ({
@@ -39,18 +40,12 @@ function createCatalogue() {
     fileUrl: `${directory}/${font.id}`,
     active: true,
   }));
-  return {
-    brands: [],
+  return createCatalogue({
     styles: [createStyle('adult', AREA), createStyle('kids', KIDS_AREA)],
     styleColors: [createColor('adult'), createColor('kids')],
-    stockPhotos: [],
     fonts: fonts.filter(font => font.category !== 'fallback'),
     fallbackFonts: fonts.filter(font => font.category === 'fallback'),
-    effects: [],
-    filters: [],
-    shaders: [],
-    templates: [],
-  };
+  });
 }
 
 /** A store with `layers` open on the front. `waitForFont(fontId)` can delay or fail a download. */
@@ -62,7 +57,7 @@ export function createEditorStore(layers = [], waitForFont = async _fontId => {}
     services.files.contents.set(path, readPackageFont(fontId));
   };
   const store = createStore(services);
-  store.dispatch(setCatalogue({ content: createCatalogue(), etag: 'etag' }));
+  store.dispatch(setCatalogue({ content: createEditorCatalogue(), etag: 'etag' }));
   const front = { filterId: null, layers: layers.map((layer, z) => ({ ...layer, z })) };
   const document = { ...createDocument('adult', 'adult-white'), front };
   store.dispatch(openDocument({ draftId: 'draft', document }));

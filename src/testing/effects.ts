@@ -1,25 +1,24 @@
 import { readFileSync } from 'node:fs';
-
-function readRows(fileName: string): string[][] {
-  const lines = readFileSync(`catalogue/${fileName}`, 'utf8').trim().split(/\r?\n/);
-  return lines.slice(1).map(line => line.split(','));
-}
+import { readRows } from './csvRows';
 
 const parseNumbers = (cell: string) => cell.split(' ').map(Number);
 const indexById = entries => new Map(entries.map(entry => [entry.id, entry]));
 
-export const EFFECTS = readRows('effects.csv').map(([id, name, category, kind, shader, params]) => {
-  return { id, name, category, kind, shaderId: shader || null, params: parseNumbers(params) };
-});
+export const EFFECTS = readRows('catalogue/effects.csv').map(({ shader_id, params, ...row }) => ({
+  ...row,
+  shaderId: shader_id || null,
+  params: parseNumbers(params),
+}));
 
-export const FILTERS = readRows('filters.csv').map(([id, name, matrix]) => {
-  return { id, name, matrix: parseNumbers(matrix) };
-});
+export const FILTERS = readRows('catalogue/filters.csv').map(row => ({
+  ...row,
+  matrix: parseNumbers(row.matrix),
+}));
 
-export const SHADERS = readRows('shaders.csv').map(([id, sampleSize]) => ({
+export const SHADERS = readRows('catalogue/shaders.csv').map(({ id, sample_size }) => ({
   id,
   source: readFileSync(`catalogue/shaders/${id}.sksl`, 'utf8'),
-  sampleSize: Number(sampleSize) || null,
+  sampleSize: Number(sample_size) || null,
 }));
 
 /** The effects, filters and shaders in catalogue/. */

@@ -1,15 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { parseFont, type FontFace } from '../artwork/text/fontFace';
+import { readRows } from './csvRows';
 
-/** The rows of catalogue/fonts.csv. Paths are relative to the repository, where npm runs scripts. */
-export const PACKAGE_FONTS = readFileSync('catalogue/fonts.csv', 'utf8')
-  .trim()
-  .split(/\r?\n/)
-  .slice(1)
-  .map(row => {
-    const [id = '', family = '', category = '', , license = '', file = ''] = row.split(',');
-    return { id, family, category, license, path: `node_modules/${file}` };
-  });
+type FontColumn = 'id' | 'family' | 'category' | 'license' | 'file';
+
+export const PACKAGE_FONTS = readRows<FontColumn>('catalogue/fonts.csv').map(
+  ({ id, family, category, license, file }) => ({
+    id,
+    family,
+    category,
+    license,
+    path: `node_modules/${file}`,
+  }),
+);
 
 const parsedFonts = new Map<string, FontFace>();
 

@@ -2,6 +2,7 @@ import '../translations/i18n';
 import { openAccount } from '../store/sessionSlice';
 import { createStore } from '../store/store';
 import { createFakeServices } from './fakeServices';
+import { setHttpAdapter } from './httpAdapter';
 
 export const ORDER = {
   id: 'order',
@@ -35,10 +36,8 @@ export const ORDER = {
 export function createBuyerStore(handlers) {
   const store = createStore(createFakeServices());
   store.dispatch(openAccount({ token: 'token', account: { id: 'ana' } }));
-  store.dispatch((_dispatch, _getState, { httpClient }) => {
-    httpClient.defaults.adapter = async ({ method, url, data, headers }) => ({
-      data: await handlers[`${method} ${url}`](data && JSON.parse(data), headers),
-    });
-  });
+  setHttpAdapter(store, async ({ method, url, data, headers }) => ({
+    data: await handlers[`${method} ${url}`](data && JSON.parse(data), headers),
+  }));
   return store;
 }

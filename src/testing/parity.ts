@@ -37,7 +37,7 @@ interface RenderRequest {
   scale?: number;
 }
 
-export interface ServerRendering {
+interface ServerRendering {
   scale: number;
   layerSizes: Record<string, [number, number]>;
   preview: Bitmap;

@@ -5,6 +5,7 @@ import { socialApi } from '../services/api/socialApi';
 import { openAccount } from '../store/sessionSlice';
 import { createStore } from '../store/store';
 import { createFakeServices } from './fakeServices';
+import { setHttpAdapter } from './httpAdapter';
 
 export function createDesignSummary(overrides = {}) {
   return {
@@ -28,14 +29,15 @@ export function createSocialStore({ accountId = 'theo', services = createFakeSer
   const store = createStore(services);
   const requestNames = [];
   const openRequests = new Map();
-  store.dispatch((_dispatch, _getState, { httpClient }) => {
-    httpClient.defaults.adapter = config =>
+  setHttpAdapter(
+    store,
+    config =>
       new Promise((resolve, reject) => {
         const name = `${config.method.toUpperCase()} ${config.url}`;
         requestNames.push(name);
         openRequests.set(name, { resolve, reject });
-      });
-  });
+      }),
+  );
   store.dispatch(openAccount({ token: 'token', account: { id: accountId } }));
 
   async function takeRequest(name) {

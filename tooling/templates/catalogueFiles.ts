@@ -1,10 +1,10 @@
 /** Reads catalogue/. Paths are relative to the repository, where npm runs scripts. */
-import { parse } from 'csv-parse/sync';
 import { imageSize } from 'image-size';
 import { readFileSync } from 'node:fs';
 import type { Area } from '../../src/artwork/geometry';
 import type { LayerImage } from '../../src/artwork/layerFactory';
 import type { SideName } from '../../src/artwork/types';
+import { readRows } from '../../src/testing/csvRows';
 
 const STARTER_DIRECTORY = 'catalogue/photos/starter';
 
@@ -16,11 +16,7 @@ export interface Product {
 }
 
 function readRow<Column extends string>(filePath: string, id: string): Record<Column, string> {
-  const rows = parse<Record<Column | 'id', string>>(readFileSync(filePath), {
-    columns: true,
-    bom: true,
-  });
-  const row = rows.find(candidate => candidate.id === id);
+  const row = readRows<Column | 'id'>(filePath).find(candidate => candidate.id === id);
   if (!row) {
     throw new Error(`id must be listed in ${filePath}, got ${id}`);
   }

@@ -7,7 +7,7 @@ import type { SceneCatalogue } from './sceneAssets';
 /** A negative `cutoutTolerance` disables the cut-out. */
 const NO_CUTOUT_UNIFORMS = [0, 0, 0, -1];
 
-export interface ImageProgram {
+interface ImageProgram {
   source: SkRuntimeEffect;
   uniforms: Uniforms;
   sampleSize: number | null;

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Pressable } from 'react-native';
+import { act } from '@testing-library/react-native';
+import { createStore } from '../../store/store';
 import { selectToast } from '../../store/toastSlice';
 import {
   createFakeImageServices,
   createImageBytes,
   writeTemporaryFile,
 } from '../../testing/fakeImages';
-import { renderScreen } from '../../testing/renderScreen';
+import { renderAppHook } from '../../testing/renderAppHook';
 import { useAlbumPicker } from '../useAlbumPicker';
 
 const SMALL_PNG = createImageBytes({ width: 60, height: 40 });
@@ -17,16 +17,11 @@ beforeEach(() => {
   services = createFakeImageServices({ pickAlbumImage: jest.fn() });
 });
 
-function PickerButton({ onPick }) {
-  const pickImage = useAlbumPicker();
-  return <Pressable role="button" onPress={() => pickImage().then(onPick)} />;
-}
-
 async function runPicker() {
-  const onPick = jest.fn();
-  const { store } = renderScreen(<PickerButton onPick={onPick} />, { services });
-  await act(async () => fireEvent.press(screen.getByRole('button')));
-  return { image: onPick.mock.lastCall[0], message: selectToast(store.getState())?.message };
+  const store = createStore(services);
+  const { result } = renderAppHook(useAlbumPicker, { services, store });
+  const image = await act(result.current);
+  return { image, message: selectToast(store.getState())?.message };
 }
 
 function mockAlbumFile(bytes, pixelCount = 0) {

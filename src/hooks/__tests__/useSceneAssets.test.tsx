@@ -1,16 +1,10 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
-import { DeviceServicesContext } from '../../services/device/deviceServices';
+import { act, waitFor } from '@testing-library/react-native';
+import { renderAppHook } from '../../testing/renderAppHook';
 import { createQuadrantLayer, createSceneContext, createSide } from '../../testing/sceneFixtures';
 import { useSceneAssets } from '../useSceneAssets';
 
-function renderSceneAssets({ services, store }, layer) {
-  const wrapper = ({ children }) => (
-    <DeviceServicesContext value={services}>
-      <Provider store={store}>{children}</Provider>
-    </DeviceServicesContext>
-  );
-  return renderHook(useSceneAssets, { wrapper, initialProps: createSide(layer) });
+function renderSceneAssets(context, layer) {
+  return renderAppHook(useSceneAssets, { ...context, initialProps: createSide(layer) });
 }
 
 test('an edited layer keeps its image without a loading state', async () => {

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 160;
 export const RESET_CODE_LENGTH = 8;
 

@@ -1,6 +1,6 @@
+import { toBase64url } from '@exodus/bytes/base64.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64urlnopad } from '@scure/base';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../hooks/useToast';
@@ -26,8 +26,8 @@ export function useSocialSignIn(): SocialSignIn {
   const [pendingProvider, setPendingProvider] = useState<ProviderName | null>(null);
 
   async function signInWith(provider: ProviderName): Promise<void> {
-    const codeVerifier = base64urlnopad.encode(randomBytes(32));
-    const codeChallenge = base64urlnopad.encode(sha256(utf8ToBytes(codeVerifier)));
+    const codeVerifier = toBase64url(randomBytes(32));
+    const codeChallenge = toBase64url(sha256(utf8ToBytes(codeVerifier)));
     setPendingProvider(provider);
     try {
       const { authorizationUrl } = await startSignIn({

@@ -4,6 +4,7 @@ import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
 import type { PhotoCredit } from '../../services/api/generatedApi';
 import { colors, spacing } from '../../theme/tokens';
+import { formatCredit } from '../library/licenses';
 
 export function PhotoCredits({ credits }: { credits: PhotoCredit[] }) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function PhotoCredits({ credits }: { credits: PhotoCredit[] }) {
       </Text>
       {credits.map((credit, index) => (
         <Text key={index} variant="caption" color={colors.hint} selectable>
-          {t('design.credits.full', { ...credit })}
+          {formatCredit(credit, 'full')}
         </Text>
       ))}
     </View>

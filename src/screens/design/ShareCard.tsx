@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import type { useCachedImage } from '../../hooks/useCachedImage';
 import type { DesignDetail } from '../../services/api/generatedApi';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { formatCredit } from '../library/licenses';
 
 export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 };
 
@@ -31,7 +32,7 @@ export function ShareCard({ design, preview, onPreviewLoad, ref }: ShareCardProp
   );
   const scale = width / SHARE_IMAGE_SIZE.width;
   const name = design.owner.displayName;
-  const credits = design.photoCredits.map(credit => t('design.credits.short', { ...credit }));
+  const credits = design.photoCredits.map(credit => formatCredit(credit, 'short'));
   const getTextProps = (fontSize: number) => ({
     allowFontScaling: false,
     style: { fontSize: fontSize * scale, lineHeight: 1.3 * fontSize * scale },

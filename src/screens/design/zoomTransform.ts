@@ -14,7 +14,7 @@ interface Size {
 }
 
 /** The preview's offset from the viewport's centre. At `scale` 1 it is as wide as the viewport. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

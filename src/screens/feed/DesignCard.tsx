@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -9,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePushScreen } from '../../hooks/usePushScreen';
 import type { DesignSummary } from '../../services/api/generatedApi';
 import { colors, sizes, spacing } from '../../theme/tokens';
+import { formatDay } from '../../translations/format';
 import { LikeButton } from './LikeButton';
 
 export type CardCaption = 'author' | 'date';
@@ -41,9 +40,7 @@ export function DesignCard({ design, caption, style }: DesignCardProps) {
       </Touchable>
       <View style={styles.captionRow}>
         <Text variant="caption" color={colors.hint} numberOfLines={1} style={styles.caption}>
-          {caption === 'author'
-            ? name
-            : format(createdAt, isThisYear(createdAt) ? 'd MMM' : 'd MMM yyyy')}
+          {caption === 'author' ? name : formatDay(createdAt)}
         </Text>
         {design.visibility === 'public' && <LikeButton design={design} variant="plain" />}
       </View>

@@ -16,7 +16,7 @@ import { useLike } from '../../hooks/useToggles';
 import type { DesignSummary } from '../../services/api/generatedApi';
 import { motion } from '../../theme/motion';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { formatCount } from '../../translations/formatCount';
+import { formatCount } from '../../translations/format';
 
 const LIKE_ANIMATION_SCALE = 1.3;
 

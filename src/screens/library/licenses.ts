@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { PhotoCredit } from '../../services/api/generatedApi';
 
 const PUBLIC_DOMAIN = 'public-domain';
 const SPDX_ID_PATTERN = /^(ISC|MIT|[\w-]+-\d\.\d)$/;
@@ -17,4 +18,9 @@ export function formatLicense(license: string): string {
 
 export function getLicenseUrl(license: string): string | null {
   return SPDX_ID_PATTERN.test(license) ? `https://spdx.org/licenses/${license}.html` : null;
+}
+
+export function formatCredit(credit: PhotoCredit, length: 'short' | 'full'): string {
+  const text = t(`design.credits.${length}`, { ...credit, license: formatLicense(credit.license) });
+  return length === 'full' && credit.source ? `${text} (${credit.source})` : text;
 }

@@ -8,8 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { OrderSummary } from '../../services/api/generatedApi';
 import { colors, COMPACT_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
-import { formatPrice } from '../../translations/format';
-import { formatDay } from './orderDates';
+import { formatDay, formatPrice } from '../../translations/format';
 import { getDisplayStatus, isPayable } from './orderStatus';
 import { StatusBadge } from './StatusBadge';
 

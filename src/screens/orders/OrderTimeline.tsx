@@ -11,7 +11,7 @@ import { Icon, type IconGlyph } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { OrderDetail } from '../../services/api/generatedApi';
 import { colors, radii, spacing, tones } from '../../theme/tokens';
-import { formatDayAndTime } from './orderDates';
+import { formatDayAndTime } from '../../translations/format';
 import {
   getDisplayStatus,
   listTimelineSteps,

@@ -3,7 +3,7 @@ import { Icon, type IconGlyph } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, COMPACT_FONT_SCALE, sizes } from '../../theme/tokens';
-import { formatCount } from '../../translations/formatCount';
+import { formatCount } from '../../translations/format';
 
 interface CountTabsProps<Value> {
   tabs: { value: Value; label: string; icon?: IconGlyph; count?: number | null }[];

@@ -9,7 +9,7 @@ import { usePushScreen } from '../../hooks/usePushScreen';
 import { useFollow } from '../../hooks/useToggles';
 import type { ListedUser } from '../../services/api/generatedApi';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
-import { formatCount } from '../../translations/formatCount';
+import { formatCount } from '../../translations/format';
 
 const AVATAR_SIZE = 88;
 

@@ -8,7 +8,7 @@ import { usePushScreen } from '../../hooks/usePushScreen';
 import { useFollow } from '../../hooks/useToggles';
 import type { ListedUser, UserSummary } from '../../services/api/generatedApi';
 import { colors, sizes, spacing } from '../../theme/tokens';
-import { formatCount } from '../../translations/formatCount';
+import { formatCount } from '../../translations/format';
 
 interface UserRowProps extends Pick<ViewProps, 'children' | 'style'> {
   user: UserSummary;

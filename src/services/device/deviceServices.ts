@@ -28,6 +28,7 @@ export interface FileService {
   deletePath(path: FilePath): Promise<void>;
   /** A temporary file is one whose `uri` the camera, the album or the resizer returned. */
   readTemporaryFile(uri: string): Promise<Uint8Array>;
+  /** Never rejects: the system removes a temporary file that remains. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Returns the value that makes `FormData` send the file at `uri`. */
   createFormPart(uri: string): Promise<unknown>;

@@ -88,3 +88,14 @@ test("deleting the drafts erases the account's files", async () => {
 
   expect(await services.files.getFileUri('documents/accounts/ana/photo')).toBeNull();
 });
+
+test.each([
+  ['keychain', 'clearToken'],
+  ['files', 'listFiles'],
+])('a session ends although %s.%s rejects', async (serviceName, methodName) => {
+  jest.spyOn(services[serviceName], methodName).mockRejectedValueOnce(new Error('EIO'));
+
+  await store.dispatch(endSession());
+
+  expect(selectOpenAccountId(store.getState())).toBeNull();
+});

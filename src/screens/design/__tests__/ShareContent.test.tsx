@@ -39,7 +39,7 @@ test('the caption does not mention remixing unless it is allowed', async () => {
 test('the card credits a photo whose licence requires it', async () => {
   await renderLoadedCard({ photoCredits: [{ author: 'Ana Lima', license: 'CC-BY-4.0' }] });
 
-  expect(screen.getByText('Photo by Ana Lima, CC-BY-4.0')).toBeVisible();
+  expect(screen.getByText('Photo by Ana Lima, CC BY 4.0')).toBeVisible();
 });
 
 test('a failed capture shows a message and allows another attempt', async () => {

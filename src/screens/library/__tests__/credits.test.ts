@@ -1,7 +1,7 @@
 import '../../../translations/i18n';
 import { createCatalogue, createFont } from '../../../testing/catalogueFixtures';
 import { listCredits } from '../credits';
-import { formatLicense, getLicenseUrl } from '../licenses';
+import { formatCredit, formatLicense, getLicenseUrl } from '../licenses';
 
 test('font credits include the text fallbacks, in alphabetical order', () => {
   const catalogue = createCatalogue({
@@ -25,4 +25,15 @@ test.each([
   ['public-domain', null],
 ])('the licence %s links to %s', (license, expected) => {
   expect(getLicenseUrl(license)).toBe(expected);
+});
+
+test.each([
+  ['https://example.com/fox', ' (https://example.com/fox)'],
+  ['', ''],
+])('a full credit with the source %j ends in %j', (source, expectedSuffix) => {
+  const credit = { title: 'Fox', author: 'Ana', license: 'CC-BY-4.0', source };
+
+  expect(formatCredit(credit, 'full')).toBe(
+    `Adapted from “Fox” by Ana, CC BY 4.0${expectedSuffix}`,
+  );
 });

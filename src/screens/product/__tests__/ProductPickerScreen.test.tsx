@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { setCatalogue } from '../../../store/catalogueSlice';
 import { openDocument, selectCanUndo, selectDocument, undo } from '../../../store/editorSlice';
 import { createStore } from '../../../store/store';
+import { createCatalogue } from '../../../testing/catalogueFixtures';
 import { createFakeServices } from '../../../testing/fakeServices';
 import { loadPackageFont } from '../../../testing/fonts';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -21,8 +22,8 @@ const STYLES = [
   { id: 'Toddler', brandId: 'Pip', gender: 'kids', size: 200, colorNames: ['White'] },
 ];
 
-function createCatalogue(inactiveStyleId) {
-  return {
+function createPickerCatalogue(inactiveStyleId) {
+  return createCatalogue({
     brands: ['Mill', 'Fell', 'Pip'].map(id => ({ id, name: id, description: '', active: true })),
     styles: STYLES.map(({ size, ...style }) => ({
       ...style,
@@ -44,14 +45,7 @@ function createCatalogue(inactiveStyleId) {
         active: styleId !== inactiveStyleId,
       })),
     ),
-    stockPhotos: [],
-    fonts: [],
-    fallbackFonts: [],
-    effects: [],
-    filters: [],
-    shaders: [],
-    templates: [],
-  };
+  });
 }
 
 function EditorStub() {
@@ -76,7 +70,7 @@ async function openPicker({ styleId = 'Tee', colorName = 'White', inactiveStyleI
   document.front.layers = [createTextLayer(text, fonts, { w: 400, h: 400 })];
   const services = createFakeServices();
   const store = createStore(services);
-  store.dispatch(setCatalogue({ content: createCatalogue(inactiveStyleId), etag: '1' }));
+  store.dispatch(setCatalogue({ content: createPickerCatalogue(inactiveStyleId), etag: '1' }));
   store.dispatch(openDocument({ draftId: 'draft', document }));
   renderScreen(
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -10,7 +10,7 @@ import {
   readFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import uuid from 'react-native-uuid';
 import type { FilePath, FileService } from '../deviceServices';
 
@@ -20,7 +20,7 @@ function getAbsolutePath(path: FilePath): string {
 }
 
 async function readBytes(location: string): Promise<Uint8Array> {
-  return toByteArray(await readFile(location, 'base64'));
+  return fromBase64(await readFile(location, 'base64'));
 }
 
 async function deleteIfPresent(location: string): Promise<void> {
@@ -91,7 +91,7 @@ export const files: FileService = {
   },
   deletePath: path => deleteIfPresent(getAbsolutePath(path)),
   readTemporaryFile: readBytes,
-  deleteTemporaryFile: deleteIfPresent,
+  deleteTemporaryFile: uri => unlink(uri).catch(() => undefined),
   // Android requires a type; the server identifies the format by content.
   createFormPart: async uri => ({ uri, name: 'image', type: 'application/octet-stream' }),
 };

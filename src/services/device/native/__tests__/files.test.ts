@@ -155,6 +155,12 @@ test('deleteTemporaryFile deletes the file of a URI', async () => {
   expect(readdirSync(rootDirectory)).not.toContain('photo.jpg');
 });
 
+test('deleteTemporaryFile resolves when the system refuses the deletion', async () => {
+  jest.spyOn(fileSystem, 'unlink').mockRejectedValueOnce(new Error('EACCES'));
+
+  await expect(files.deleteTemporaryFile(createTemporaryFile('a'))).resolves.toBeUndefined();
+});
+
 test("createFormPart gives React Native's FormData a file part", async () => {
   const NativeFormData = require('react-native/Libraries/Network/FormData').default;
   const formData = new NativeFormData();
