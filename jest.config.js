@@ -10,6 +10,6 @@ module.exports = {
   moduleNameMapper: { '^reanimated-color-picker$': 'reanimated-color-picker/lib/module' },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@gorhom|@exodus|@noble|@scure|@reduxjs|reanimated-color-picker|lucide-react-native|react-redux|immer|p-limit|yocto-queue|fontkit|brotli|dfa|unicode-properties|unicode-trie))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@gorhom|@exodus|@noble|@reduxjs|reanimated-color-picker|lucide-react-native|react-redux|immer|p-limit|yocto-queue|fontkit|brotli|dfa|unicode-properties|unicode-trie))',
   ],
 };

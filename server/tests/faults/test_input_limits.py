@@ -4,7 +4,7 @@ import asyncio
 from math import isqrt
 
 import pytest
-from httpx import URL
+from httpx2 import URL
 from PIL import Image
 
 from benchmarks.scaling.inputs import (
