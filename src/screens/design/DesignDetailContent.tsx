@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useIsOwnAccount } from '../../hooks/useIsOwnAccount';
 import type { DesignSummary } from '../../services/api/generatedApi';
@@ -13,6 +10,7 @@ import { StaleBanner } from '../feed/StaleBanner';
 import { SafetyMenu } from '../moderation/SafetyMenu';
 import { AuthorRow } from './AuthorRow';
 import { DesignActions } from './DesignActions';
+import { DetailHeader } from './DetailHeader';
 import { OrderBar } from './OrderBar';
 import { OwnerMenu, type OwnerOverlay } from './OwnerMenu';
 import { PhotoCredits } from './PhotoCredits';
@@ -22,6 +20,8 @@ import { SidePager } from './SidePager';
 import type { DesignResult } from './useDesign';
 import { useDesignEditor } from './useDesignEditor';
 import { useProduct } from './useProduct';
+
+const HEADER_BAR_SCROLL_OFFSET = 24;
 
 interface DesignDetailContentProps {
   design: DesignSummary;
@@ -36,6 +36,7 @@ export function DesignDetailContent({ design, query }: DesignDetailContentProps)
   const editor = useDesignEditor(design.id);
   const [sideName, setSideName] = useState(design.coverSide);
   const [overlay, setOverlay] = useState<OwnerOverlay>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const detail = query.currentData;
   const openZoom = () => navigation.navigate('DesignZoom', { designId: design.id, sideName });
 
@@ -43,21 +44,18 @@ export function DesignDetailContent({ design, query }: DesignDetailContentProps)
     <>
       <StaleBanner message={t('design.stale')} query={query} />
       <View style={styles.body}>
-        <View style={styles.headerButtons}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            testID="header-button-back"
-            onPress={() => navigation.goBack()}
-          />
-          <IconButton
-            icon={Ellipsis}
-            label={t('moderation.menu.open')}
-            testID="design-button-menu"
-            onPress={() => setOverlay('menu')}
-          />
-        </View>
-        <ScrollView contentContainerStyle={styles.content}>
+        <DetailHeader
+          title={design.title}
+          isScrolled={isScrolled}
+          onMenuPress={() => setOverlay('menu')}
+        />
+        <ScrollView
+          scrollEventThrottle={32}
+          onScroll={event =>
+            setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_BAR_SCROLL_OFFSET)
+          }
+          contentContainerStyle={styles.content}
+        >
           <SidePager
             design={design}
             sideName={sideName}
@@ -105,14 +103,4 @@ export function DesignDetailContent({ design, query }: DesignDetailContentProps)
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  headerButtons: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.xl,
-    right: spacing.xl,
-    zIndex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 });

@@ -12,7 +12,8 @@ import { formatCredit } from '../library/licenses';
 export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 };
 
 const ASPECT_RATIO = SHARE_IMAGE_SIZE.width / SHARE_IMAGE_SIZE.height;
-const SCREEN_HEIGHT_FRACTION = 0.53;
+/** Keeps the side toggle and the share buttons in view on a short screen. */
+const RESERVED_HEIGHT = 328;
 
 interface ShareCardProps {
   design: DesignDetail;
@@ -28,7 +29,7 @@ export function ShareCard({ design, preview, onPreviewLoad, ref }: ShareCardProp
   const frame = useSafeAreaFrame();
   const width = Math.min(
     frame.width - 2 * spacing.lg,
-    Math.round(frame.height * SCREEN_HEIGHT_FRACTION * ASPECT_RATIO),
+    Math.round((frame.height - RESERVED_HEIGHT) * ASPECT_RATIO),
   );
   const scale = width / SHARE_IMAGE_SIZE.width;
   const name = design.owner.displayName;
@@ -107,7 +108,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
   preview: { flex: 1 },
   // A preview has transparent margins, which extend past the space for the shirt.
-  image: { position: 'absolute', top: '-2%', width: '100%', height: '107%' },
+  image: { position: 'absolute', top: '-2%', width: '100%', height: '105%' },
   caption: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1 },
   status: { position: 'absolute', inset: spacing.xxl, justifyContent: 'center' },

@@ -96,7 +96,7 @@ export function ShareContent({ design, initialSideName }: ShareContentProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   toggle: { width: 160, alignSelf: 'center' },
-  footer: { gap: 0, paddingTop: spacing.sm, borderTopWidth: 0 },
+  footer: { gap: 0, paddingTop: spacing.sm },
 });

@@ -7,10 +7,12 @@ import { MOCKUP_HEIGHT, MOCKUP_WIDTH, SIDE_NAMES, type SideName } from '../../ar
 import { IconButton } from '../../components/IconButton';
 import { SideToggle } from '../../components/SideToggle';
 import type { DesignSummary } from '../../services/api/generatedApi';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { SidePreview } from './SidePreview';
 
 const SCREEN_HEIGHT_FRACTION = 0.52;
+/** Keeps the author, the actions and the order bar in view on a short screen. */
+const RESERVED_HEIGHT = 344;
 
 interface SidePagerProps {
   design: DesignSummary;
@@ -25,8 +27,14 @@ export function SidePager({ design, sideName, onSideChange, onZoom }: SidePagerP
   const scrollViewRef = useRef<ScrollView>(null);
   const frame = useSafeAreaFrame();
   const width = frame.width - 2 * spacing.lg;
-  const height = Math.round(frame.height * SCREEN_HEIGHT_FRACTION);
-  const previewWidth = Math.min(width, ((height - spacing.xxl) * MOCKUP_WIDTH) / MOCKUP_HEIGHT);
+  const height = Math.min(
+    Math.round(frame.height * SCREEN_HEIGHT_FRACTION),
+    frame.height - RESERVED_HEIGHT,
+  );
+  const previewWidth = Math.min(
+    width,
+    ((height - sizes.touchTarget) * MOCKUP_WIDTH) / MOCKUP_HEIGHT,
+  );
 
   function scrollToSide(name: SideName, animated = true): void {
     scrollViewRef.current?.scrollTo({ x: SIDE_NAMES.indexOf(name) * width, animated });
@@ -72,7 +80,7 @@ export function SidePager({ design, sideName, onSideChange, onZoom }: SidePagerP
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.tile },
-  page: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xl },
+  page: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xxl + spacing.xs },
   zoomButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   toggle: {
     position: 'absolute',

@@ -8,23 +8,28 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { colors, radii } from '../../theme/tokens';
 
-const SHORT_SCREEN_HEIGHT = 760;
+const MAX_ILLUSTRATION_SIZE = 200;
+const MIN_ILLUSTRATION_SIZE = 96;
+/** The height of everything else on the profile, whose button has to stay in view. */
+const RESERVED_HEIGHT = 600;
 
 /** The empty state of a list of designs that the user can add to. */
 export function StartDesigningPrompt(props: { title: string; message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const size = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 120 : 200;
+  const size = Math.min(MAX_ILLUSTRATION_SIZE, useSafeAreaFrame().height - RESERVED_HEIGHT);
   return (
     <EmptyState
       {...props}
       illustration={
-        <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-          <Image source={blankShirt} resizeMode="contain" style={styles.shirt} />
-          <View style={styles.printArea}>
-            <Icon glyph={Plus} size={size / 10} />
+        size >= MIN_ILLUSTRATION_SIZE && (
+          <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+            <Image source={blankShirt} resizeMode="contain" style={styles.shirt} />
+            <View style={styles.printArea}>
+              <Icon glyph={Plus} size={size / 10} />
+            </View>
           </View>
-        </View>
+        )
       }
       action={{
         label: t('feed.startDesigning'),
