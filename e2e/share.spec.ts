@@ -35,7 +35,7 @@ function measureImage(page: Page, image: Buffer) {
       const { data } = context.getImageData(0, 0, width, height);
       const counts = { opaque: 0, yellow: 0, blue: 0 };
       for (let index = 0; index < data.length; index += 4) {
-        const [red, green, blue, alpha] = data.subarray(index, index + 4);
+        const [red = 0, green = 0, blue = 0, alpha] = data.subarray(index, index + 4);
         counts.opaque += Number(alpha === 255);
         counts.yellow += Number(Math.min(red, green) > blue + 30);
         counts.blue += Number(blue > red + 40);

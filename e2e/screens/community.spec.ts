@@ -55,9 +55,11 @@ test('feed states', async ({ page, context }) => {
 });
 
 test("another user's design and profile", async ({ page }) => {
-  const [author, owner, viewer] = await Promise.all(
-    ['Inès Duval', 'Theo Marsh', 'Juno Park'].map(name => createUser(name)),
-  );
+  const [author, owner, viewer] = await Promise.all([
+    createUser('Inès Duval'),
+    createUser('Theo Marsh'),
+    createUser('Juno Park'),
+  ]);
   let design = await createTemplateDesign(author, 'Go Figure', { title: 'Les Figues' });
   for (const { client } of [owner, author]) {
     design = (await client.post(`/designs/${design.id}/remix`)).data;
