@@ -14,6 +14,8 @@ import { getCoverSide } from './draftSummary';
 const MINUTE_MS = 60_000;
 /** The number of heading characters that fit beside the shirt. */
 const HEADING_LINE_LENGTH = 11;
+/** Of the whole card. Yoga would resolve a percentage against the width inside the padding. */
+const SHIRT_WIDTH_FRACTION = 0.56;
 
 interface DraftCardProps {
   draft: PersistentDraft;
@@ -42,7 +44,12 @@ export function DraftCard({
     title.split(' ').some(word => word.length > HEADING_LINE_LENGTH);
   return (
     <View testID="create-card-draft" style={[styles.card, { width }]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onContinue} style={styles.shirt}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onContinue}
+        style={[styles.shirt, { width: width * SHIRT_WIDTH_FRACTION }]}
+      >
         <DocumentThumbnail
           document={draft.document}
           sideName={getCoverSide(draft.document)}
@@ -98,7 +105,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -10,
     right: -4,
-    width: '56%',
     maxWidth: 200,
     transform: [{ rotate: '5deg' }],
   },

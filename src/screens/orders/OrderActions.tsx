@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Footer } from '../../components/Footer';
@@ -54,39 +54,41 @@ export function OrderActions({ order }: { order: OrderSummary }) {
   }
 
   return (
-    <Footer style={styles.footer}>
-      {(status === 'pending_payment' || status === 'paid') && (
-        <Button
-          variant={status === 'paid' ? 'text' : 'outline'}
-          label={t('orders.actions.cancel')}
-          testID="order-button-cancel"
-          onPress={() => requireSignIn(() => setDialog('cancel'))}
-          style={styles.button}
-        />
-      )}
-      {status === 'payment_failed' && (
-        <Button
-          variant="outline"
-          label={t('orders.actions.hide')}
-          onPress={() => requireSignIn(() => setDialog('hide'))}
-          style={styles.button}
-        />
-      )}
-      {isPayable(order) && (
-        <Button
-          label={t(status === 'payment_failed' ? 'common.tryAgain' : 'orders.actions.pay')}
-          onPress={() => requireSignIn(resumePayment)}
-          style={styles.button}
-        />
-      )}
-      {!isUnpaid(order) && (
-        <Button
-          variant={status === 'delivered' || status === 'cancelled' ? 'filled' : 'tonal'}
-          label={t('orders.actions.orderAgain')}
-          onPress={() => requireSignIn(repeatOrder)}
-          style={styles.button}
-        />
-      )}
+    <Footer>
+      <View style={styles.buttons}>
+        {(status === 'pending_payment' || status === 'paid') && (
+          <Button
+            variant={status === 'paid' ? 'text' : 'outline'}
+            label={t('orders.actions.cancel')}
+            testID="order-button-cancel"
+            onPress={() => requireSignIn(() => setDialog('cancel'))}
+            style={styles.button}
+          />
+        )}
+        {status === 'payment_failed' && (
+          <Button
+            variant="outline"
+            label={t('orders.actions.hide')}
+            onPress={() => requireSignIn(() => setDialog('hide'))}
+            style={styles.button}
+          />
+        )}
+        {isPayable(order) && (
+          <Button
+            label={t(status === 'payment_failed' ? 'common.tryAgain' : 'orders.actions.pay')}
+            onPress={() => requireSignIn(resumePayment)}
+            style={styles.button}
+          />
+        )}
+        {!isUnpaid(order) && (
+          <Button
+            variant={status === 'delivered' || status === 'cancelled' ? 'filled' : 'tonal'}
+            label={t('orders.actions.orderAgain')}
+            onPress={() => requireSignIn(repeatOrder)}
+            style={styles.button}
+          />
+        )}
+      </View>
       <ConfirmDialog
         destructive
         visible={dialog === 'cancel'}
@@ -113,6 +115,7 @@ export function OrderActions({ order }: { order: OrderSummary }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Yoga resolves a button's `minWidth` against this row's parent, so the row has no padding.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
   button: { flexGrow: 1, minWidth: '45%' },
 });
