@@ -71,7 +71,7 @@ export function AddressStep({ checkout, orderId, quantity, address, onSubmit }: 
       <AddressFields form={form} rules={rules} onSubmit={submitAddress} />
       {country && quote && <PriceSummary quote={quote} countryName={country.name} />}
       {!quote && quoteQuery.isFetching && (
-        <View role="progressbar" aria-label={t('checkout.address.loadingPrice')}>
+        <View accessible role="progressbar" aria-label={t('checkout.address.loadingPrice')}>
           <Skeleton style={styles.priceSkeleton} />
         </View>
       )}

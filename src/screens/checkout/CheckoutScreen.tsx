@@ -42,7 +42,12 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
     return (
       <Screen>
         <CheckoutHeader step={orderId ? 'payment' : 'size'} />
-        <View role="progressbar" aria-label={t('checkout.loading')} style={styles.skeleton}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('checkout.loading')}
+          style={styles.skeleton}
+        >
           <View style={styles.tiles}>
             <Skeleton style={styles.tile} />
             <Skeleton style={styles.tile} />

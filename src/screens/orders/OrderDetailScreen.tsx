@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/types';
 import type { OrderDetail } from '../../services/api/generatedApi';
 import { colors, spacing } from '../../theme/tokens';
@@ -65,10 +66,12 @@ function OrderProgress({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
   const paidAt = getStatusTime(order, 'paid');
   const isFinished = order.status === 'delivered' || order.status === 'cancelled';
+  const headline = t(`orders.headline.${getDisplayStatus(order)}`, { count: order.quantity });
+  useAnnouncement(headline);
   return (
     <View style={styles.progress}>
-      <Text role="heading" aria-live="polite" variant="heading">
-        {t(`orders.headline.${getDisplayStatus(order)}`, { count: order.quantity })}
+      <Text role="heading" variant="heading">
+        {headline}
       </Text>
       {paidAt && !isFinished ? (
         <Text variant="small" color={colors.hint}>

@@ -8,7 +8,7 @@ const ROW_COUNT = 5;
 export function OrderListSkeleton() {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('orders.loading')} style={styles.container}>
+    <View accessible role="progressbar" aria-label={t('orders.loading')} style={styles.container}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <ItemSkeleton key={index} thumbnailSize={100} />
       ))}
@@ -19,7 +19,7 @@ export function OrderListSkeleton() {
 export function OrderDetailSkeleton() {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('orders.loading')} style={styles.container}>
+    <View accessible role="progressbar" aria-label={t('orders.loading')} style={styles.container}>
       <ItemSkeleton thumbnailSize={72} />
       <Skeleton style={styles.timeline} />
       <Skeleton style={styles.prices} />
