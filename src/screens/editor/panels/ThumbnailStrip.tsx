@@ -1,5 +1,6 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../theme/tokens';
@@ -7,8 +8,7 @@ import { CompactText } from '../CompactText';
 
 export const THUMBNAIL_SIZE = { width: 72, height: 96 };
 const ITEM_WIDTH = THUMBNAIL_SIZE.width + spacing.sm;
-const INITIAL_ITEM_COUNT = 5;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 0 };
+const CONTENT_PADDING = spacing.sm;
 
 interface ThumbnailStripProps {
   label: string;
@@ -21,18 +21,20 @@ interface ThumbnailStripProps {
   onChange: (id: string | null) => void;
 }
 
+function getItemIndexAt(offset: number): number {
+  return Math.floor((offset - CONTENT_PADDING) / ITEM_WIDTH);
+}
+
 /** One choice from a virtualised row of previews, scrolled at first to the selected one. */
 export function ThumbnailStrip(props: ThumbnailStripProps) {
   const { label, noneLabel, options, value, backgroundColor, renderThumbnail, onChange } = props;
   const items = [{ id: null, name: noneLabel }, ...options];
   const [initialIndex] = useState(() => Math.max(0, items.findIndex(({ id }) => id === value) - 2));
-  // The list mounts items ahead of the scroll position, but a thumbnail is drawn only once seen.
-  const [seenIndexes, setSeenIndexes] = useState<Set<ViewToken['index']>>(
-    () => new Set(Array.from({ length: INITIAL_ITEM_COUNT }, (_, offset) => initialIndex + offset)),
-  );
-  const markItemsSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setSeenIndexes(indexes => new Set([...indexes, ...viewableItems.map(({ index }) => index)]));
-  }, []);
+  // The list mounts items ahead of the scroll position, but only visible ones get a thumbnail.
+  const { width } = useSafeAreaFrame();
+  const initialOffset = Math.min(initialIndex * ITEM_WIDTH, items.length * ITEM_WIDTH - width);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(getItemIndexAt(initialOffset));
+  const [lastVisibleIndex, setLastVisibleIndex] = useState(getItemIndexAt(initialOffset + width));
   return (
     <FlatList
       horizontal
@@ -40,11 +42,14 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
       aria-label={label}
       data={items}
       keyExtractor={item => item.id ?? 'none'}
-      initialNumToRender={INITIAL_ITEM_COUNT}
+      initialNumToRender={6}
       initialScrollIndex={initialIndex}
       windowSize={3}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={markItemsSeen}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        setFirstVisibleIndex(getItemIndexAt(contentOffset.x));
+        setLastVisibleIndex(getItemIndexAt(contentOffset.x + width));
+      }}
       getItemLayout={(_items, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -58,7 +63,7 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
           style={styles.item}
         >
           <View aria-hidden style={[styles.thumbnail, { backgroundColor }]}>
-            {seenIndexes.has(index) && renderThumbnail(id)}
+            {index >= firstVisibleIndex && index <= lastVisibleIndex && renderThumbnail(id)}
             {id === value ? (
               <SelectionMark borderRadius={radii.sm} />
             ) : (
@@ -79,7 +84,7 @@ export function ThumbnailStrip(props: ThumbnailStripProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  content: { paddingHorizontal: spacing.sm },
+  content: { paddingHorizontal: CONTENT_PADDING },
   item: { width: ITEM_WIDTH, alignItems: 'center', gap: 6 },
   thumbnail: {
     ...THUMBNAIL_SIZE,
