@@ -21,12 +21,13 @@ from dev.database import (
 from dev.demo_content import import_demo_content
 from dev.openid_server import run_openid_server
 from dev.payment_gateway import FakePaymentGateway
-from dev.settings import SERVER_DIRECTORY, DevOptions, create_dev_settings
+from dev.settings import BROKER_FILE_NAME, SERVER_DIRECTORY, DevOptions, create_dev_settings
 from dev.smtp_server import run_smtp_server
 from inkloom.app import create_app
 from inkloom.cli.main import app
 from inkloom.cli.runner import run_command
 from inkloom.database import DatabaseUnreachableError
+from inkloom.task_queue import create_celery_app
 from inkloom.worker import create_worker
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
@@ -53,6 +54,9 @@ def prepare_content(
     if reset:
         asyncio.run(drop_database(settings.database_url))
     prepare_database(settings.database_url)
+    # The SQLite transport keeps delivered messages. Periodic tasks requeue any pending work.
+    if settings.broker_url.endswith(BROKER_FILE_NAME):
+        create_celery_app(settings).control.purge()
     run_command(context, import_repository_catalogue)
     run_command(context, import_demo_content)
 

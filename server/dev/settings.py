@@ -10,7 +10,7 @@ from inkloom.settings import Settings
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
 CATALOGUE_DIRECTORY = REPOSITORY_DIRECTORY / "catalogue"
-FILESYSTEM_BROKER_URL = "filesystem://"
+BROKER_FILE_NAME = "broker.sqlite"
 
 
 class DevOptions(BaseSettings):
@@ -23,17 +23,6 @@ class DevOptions(BaseSettings):
     openid_port: int = 9400
     data_directory: Path = SERVER_DIRECTORY / ".data"
     stock_photo_directory: Path | None = None
-
-
-def get_filesystem_broker_options(data_directory: Path) -> dict[str, Any]:
-    queue_directory = data_directory / "queue"
-    queue_directory.mkdir(parents=True, exist_ok=True)
-    return {
-        "data_folder_in": str(queue_directory),
-        "data_folder_out": str(queue_directory),
-        "control_folder": str(data_directory / "queue-control"),
-        "polling_interval": 0.2,
-    }
 
 
 def get_openid_defaults(port: int) -> dict[str, str]:
@@ -67,13 +56,11 @@ def create_dev_settings(options: DevOptions) -> Settings:
             "inkloom://sign-in",
             *(f"{origin}/sign-in.html" for origin in preview_origins),
         ],
-        "broker_url": FILESYSTEM_BROKER_URL,
+        "broker_url": f"sqla+sqlite:///{options.data_directory.resolve() / BROKER_FILE_NAME}",
         "media_storage_url": (options.data_directory / "media").resolve().as_uri(),
         "smtp_host": "127.0.0.1",
         "smtp_port": options.smtp_port,
         "mail_sender": "Inkloom <hello@inkloom.example>",
     }
     values = defaults | DotEnvSettingsSource(Settings)() | EnvSettingsSource(Settings)()
-    if values["broker_url"] == FILESYSTEM_BROKER_URL:
-        values["broker_transport_options"] = get_filesystem_broker_options(options.data_directory)
     return Settings(**values)

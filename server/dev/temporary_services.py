@@ -123,7 +123,7 @@ def run_deployment(
             environment=apis[0].process.environment,
         )
         settings = create_dev_settings(DevOptions(data_directory=data_directory)).model_copy(
-            update={**overrides, "broker_transport_options": {}}
+            update=overrides
         )
         yield Deployment(
             data_directory, settings, postgres, redis, apis, stack.enter_context(worker)

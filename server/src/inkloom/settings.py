@@ -34,7 +34,6 @@ class Settings(AccountSettings, AppLinkSettings, PaymentSettings):
     cors_origins: tuple[str, ...] = ()
 
     broker_url: str
-    broker_transport_options: dict[str, Any] = Field(default_factory=dict)
 
     media_storage_url: str = Field(default_factory=lambda: Path(".data/media").resolve().as_uri())
     signed_url_lifetime: timedelta = timedelta(hours=12)

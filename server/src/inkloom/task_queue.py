@@ -66,13 +66,13 @@ def create_celery_app(settings: Settings) -> Celery:
     celery_app = Celery("inkloom", broker=settings.broker_url, set_as_current=False)
     celery_app.conf.update(
         broker_connection_timeout=BROKER_TIMEOUT_SECONDS,
-        broker_transport_options={
-            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-            **settings.broker_transport_options,
-        },
         task_acks_late=True,
         task_ignore_result=True,
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )
+    if settings.broker_url.startswith("redis"):
+        celery_app.conf.broker_transport_options = {
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS
+        }
     return celery_app
