@@ -1,3 +1,11 @@
+import pytest
+
+from inkloom.accounts.models import User
+from inkloom.accounts.schemas import AccountUpdate
+from inkloom.accounts.service import update_user
+from inkloom.errors import UnauthorizedError
+
+
 async def test_deletion_revokes_the_session(owner_client):
     await owner_client.delete("/users/me")
 
@@ -45,3 +53,12 @@ async def test_deletion_keeps_the_upload_of_a_remix(
     await run_queued_tasks()
 
     assert (await other_client.get(remix["front"]["layers"][0]["imageUrl"])).status_code == 200
+
+
+async def test_profile_edit_authenticated_before_the_deletion_is_refused(resources, owner_client):
+    async with resources.begin_transaction() as session:
+        user = await session.get_one(User, owner_client.user_id)
+        await owner_client.delete("/users/me")
+
+        with pytest.raises(UnauthorizedError):
+            await update_user(session, resources, user, AccountUpdate(display_name="Maya T"))

@@ -1,3 +1,4 @@
+import asyncio
 import json
 from secrets import token_urlsafe
 
@@ -8,6 +9,7 @@ from sqlalchemy import update
 
 from dev.openid_server import DEMO_IDENTITY, run_openid_server
 from inkloom.accounts.models import SocialSignIn
+from inkloom.accounts.social_sign_in import get_or_create_user_id
 
 # The local provider uses deprecated Authlib interfaces.
 pytestmark = pytest.mark.filterwarnings("ignore::DeprecationWarning")
@@ -134,3 +136,13 @@ async def test_only_configured_providers_are_listed(guest_client, settings, monk
     monkeypatch.setattr(settings, "apple_client_id", None)
 
     assert (await guest_client.get("/app-config")).json()["signInProviders"] == ["google"]
+
+
+async def test_concurrent_first_sign_ins_create_one_account(resources):
+    async def get_user_id():
+        async with resources.begin_transaction() as session:
+            return await get_or_create_user_id(session, "issuer", {"sub": "sam"}, "Sam")
+
+    user_ids = await asyncio.gather(*(get_user_id() for _ in range(5)))
+
+    assert len(set(user_ids)) == 1

@@ -46,3 +46,13 @@ async def test_source_that_became_private_is_not_revealed(
 
     assert remix["remixSource"]["id"] == public_design["id"]
     assert (await other_client.get(f"/designs/{remix['id']}")).json()["remixSource"] is None
+
+
+async def test_only_public_remixes_are_listed_with_their_source(other_client, public_design):
+    public_remix = await create_remix(other_client, public_design)
+    await other_client.patch(f"/designs/{public_remix['id']}", json={"visibility": "public"})
+    await create_remix(other_client, public_design)
+
+    response = await other_client.get("/designs", params={"remixOfId": public_design["id"]})
+
+    assert [design["id"] for design in response.json()["items"]] == [public_remix["id"]]

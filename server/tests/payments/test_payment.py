@@ -125,3 +125,10 @@ async def test_payments_are_unavailable_without_a_gateway(
 
     assert checkout["paymentsAvailable"] is False
     assert (await post_payment(buyer_client, unpaid_order)).status_code == 503
+
+
+async def test_withdrawn_size_cannot_be_paid_for(buyer_client, unpaid_order, change_catalogue_row):
+    size_chart = [{"size": "S", "chestCm": 46, "lengthCm": 70}]
+    await change_catalogue_row(Style, STYLE_ID, size_chart=size_chart)
+
+    assert (await post_payment(buyer_client, unpaid_order)).json()["code"] == "unknown_size"

@@ -12,6 +12,7 @@ from inkloom.media.images import create_avatar
 from inkloom.media.models import Upload
 from inkloom.media.service import set_upload_references
 from inkloom.resources import Resources
+from inkloom.social.locks import lock_relations_shared
 
 
 def is_password_account(email: str) -> ColumnElement[bool]:
@@ -67,6 +68,8 @@ async def set_avatar(
 async def update_user(
     session: AsyncSession, resources: Resources, user: User, update: AccountUpdate
 ) -> None:
+    # Otherwise an edit could restore the name of an account that is deleted concurrently.
+    await lock_relations_shared(session, user.id)
     if "avatar_id" in update.model_fields_set:
         await set_avatar(session, resources, user, update.avatar_id)
     if update.display_name is not None:

@@ -23,6 +23,7 @@ from inkloom.accounts.schemas import (
     SocialExchangeRequest,
     SocialStartRequest,
 )
+from inkloom.database import acquire_advisory_lock
 from inkloom.errors import InvalidInputError, ServiceUnavailableError, UnauthorizedError
 from inkloom.schemas import MAX_RAW_TEXT_LENGTH, normalize_line
 from inkloom.settings import Settings
@@ -68,6 +69,7 @@ async def start_sign_in(
 async def get_or_create_user_id(
     session: AsyncSession, issuer: str, claims: dict[str, Any], name: str
 ) -> UUID:
+    await acquire_advisory_lock(session, f"identity:{issuer}:{claims['sub']}")
     if identity := await session.get(Identity, (issuer, claims["sub"])):
         return identity.user_id
     display_name = str(normalize_line(name[:MAX_RAW_TEXT_LENGTH]))[:MAX_NAME_LENGTH].strip()

@@ -9,7 +9,6 @@ class AppLinkSettings(BaseSettings):
     """Identifies the published apps in the association files, together with `apple_team_id`."""
 
     app_id: str = "com.inkloom.app"
-    app_url_scheme: str = "inkloom"
     # The page behind a design's link offers these to people who do not have the app.
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None

@@ -48,14 +48,18 @@ async def create_snapshot(session: AsyncSession, design: Design) -> tuple[Stored
     return snapshot, style
 
 
+def validate_size(style: Style, size: str) -> None:
+    if size not in style.sizes:
+        message = f"This shirt comes in {', '.join(style.sizes)}."
+        raise InvalidInputError("unknown_size", message, {"size": message})
+
+
 async def apply_changes(
     session: AsyncSession, order: Order, style: Style, changes: OrderInput | OrderChanges
 ) -> None:
     """Validate and set the size, quantity and address, and price them at the current rates."""
     size = changes.size or order.size
-    if size not in style.sizes:
-        message = f"This shirt comes in {', '.join(style.sizes)}."
-        raise InvalidInputError("unknown_size", message, {"size": message})
+    validate_size(style, size)
     address = changes.shipping_address or ShippingAddress.model_validate(order.shipping_address)
     quote = await get_quote(
         session, style, changes.quantity or order.quantity, address.country_code

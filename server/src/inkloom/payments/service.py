@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from inkloom.errors import ConflictError, PaymentRequiredError, ServiceUnavailableError
 from inkloom.orders.models import Order, OrderStatus
 from inkloom.orders.queries import get_buyer_order, get_payable_style
+from inkloom.orders.service import validate_size
 from inkloom.orders.tasks import process_order_events
 from inkloom.payments.gateway import Card, Charge
 from inkloom.payments.models import PaymentAttempt
@@ -65,7 +66,7 @@ async def create_attempt(
     expected_total: int,
     idempotency_key: str | None,
 ) -> PaymentAttempt:
-    await get_payable_style(session, order)
+    validate_size(await get_payable_style(session, order), order.size)
     if expected_total != order.total:
         raise ConflictError("total_changed", "The total has changed. Check it before you pay.")
     attempt = PaymentAttempt(

@@ -36,7 +36,6 @@ def render_page(
     store_urls = {"App Store": settings.app_store_url, "Google Play": settings.play_store_url}
     html = templates.get_template(template_name).render(
         context,
-        app_url=f"{settings.app_url_scheme}://",
         store_urls={name: url for name, url in store_urls.items() if url},
     )
     return HTMLResponse(html, status, PAGE_HEADERS)
