@@ -1,4 +1,4 @@
-import { clamp } from './math';
+import { clampNumber } from './math';
 
 export const DARK_INK = '#1D1F23';
 export const LIGHT_INK = '#FFFFFF';
@@ -50,5 +50,5 @@ export function applyColorMatrix(hex: string, matrix: number[]): string {
   const channels = [0, 5, 10].map(rowStart =>
     inputs.reduce((sum, input, index) => sum + input * (matrix[rowStart + index] ?? 0), 0),
   );
-  return formatHexColor(channels.map(channel => clamp(channel, 0, 255)));
+  return formatHexColor(channels.map(channel => clampNumber(channel, 0, 255)));
 }

@@ -1,5 +1,5 @@
 import type { Crop, ImageLayer } from '../services/api/generatedApi';
-import { clamp, type Point } from './math';
+import { clampNumber, type Point } from './math';
 
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
 /** The smallest crop that the server accepts, as a fraction of each side of the image. */
@@ -22,9 +22,14 @@ export function getCropCenter(crop: Crop): Point {
 /** Returns the crop of `width` x `height` that is nearest to `center` and inside the image. */
 export function placeCrop(center: Point, width: number, height: number): Crop {
   'worklet';
-  const w = clamp(width, MIN_CROP_FRACTION, 1);
-  const h = clamp(height, MIN_CROP_FRACTION, 1);
-  return { x: clamp(center.x - w / 2, 0, 1 - w), y: clamp(center.y - h / 2, 0, 1 - h), w, h };
+  const w = clampNumber(width, MIN_CROP_FRACTION, 1);
+  const h = clampNumber(height, MIN_CROP_FRACTION, 1);
+  return {
+    x: clampNumber(center.x - w / 2, 0, 1 - w),
+    y: clampNumber(center.y - h / 2, 0, 1 - h),
+    w,
+    h,
+  };
 }
 
 export function moveCrop(crop: Crop, offset: Point): Crop {
@@ -37,7 +42,7 @@ export function moveCrop(crop: Crop, offset: Point): Crop {
 export function scaleCrop(crop: Crop, factor: number): Crop {
   'worklet';
   const longSide = Math.max(crop.w, crop.h);
-  const limited = clamp(factor, MIN_GESTURE_FRACTION / longSide, 1 / longSide);
+  const limited = clampNumber(factor, MIN_GESTURE_FRACTION / longSide, 1 / longSide);
   return placeCrop(getCropCenter(crop), crop.w * limited, crop.h * limited);
 }
 
@@ -53,8 +58,8 @@ export function moveCropCorner(
   const anchorY = corner.y > 0 ? crop.y : crop.y + crop.h;
   const maxWidth = corner.x > 0 ? 1 - anchorX : anchorX;
   const maxHeight = corner.y > 0 ? 1 - anchorY : anchorY;
-  let width = clamp(crop.w + offset.x * corner.x, MIN_GESTURE_FRACTION, maxWidth);
-  let height = clamp(crop.h + offset.y * corner.y, MIN_GESTURE_FRACTION, maxHeight);
+  let width = clampNumber(crop.w + offset.x * corner.x, MIN_GESTURE_FRACTION, maxWidth);
+  let height = clampNumber(crop.h + offset.y * corner.y, MIN_GESTURE_FRACTION, maxHeight);
   if (isAspectLocked) {
     const meanFactor = (width / crop.w + height / crop.h) / 2;
     const factor = Math.min(meanFactor, maxWidth / crop.w, maxHeight / crop.h);

@@ -8,7 +8,7 @@ import {
   type Frame,
 } from './geometry';
 import type { Range } from './limits';
-import { clamp, normalizeAngle } from './math';
+import { clampNumber, normalizeAngle } from './math';
 
 const SNAP_DISTANCE = 7;
 const SNAP_ANGLE = 3;
@@ -93,7 +93,7 @@ export function transformFrame(input: TransformInput): TransformResult {
   const isMoved = change.translationX !== 0 || change.translationY !== 0;
   const isSnappedX = isMoved && Math.abs(x - area.w / 2) <= SNAP_DISTANCE;
   const isSnappedY = isMoved && Math.abs(y - area.h / 2) <= SNAP_DISTANCE;
-  const factor = clamp(change.factor, factorRange.min, factorRange.max);
+  const factor = clampNumber(change.factor, factorRange.min, factorRange.max);
   const acceptedFactor = Math.min(factor, previous.width / start.width);
   const dragged = {
     ...scaleFrame(start, acceptedFactor),

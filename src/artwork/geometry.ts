@@ -1,5 +1,5 @@
 import type { ImageLayer, Rectangle } from '../services/api/generatedApi';
-import { clamp, rotatePoint, toRadians, type Point, type Size } from './math';
+import { clampNumber, rotatePoint, toRadians, type Point, type Size } from './math';
 import type { Layer } from './types';
 
 /** The long side of an image's frame at `scale` 1. */
@@ -69,8 +69,8 @@ export function clampFramePosition(frame: Frame, area: Area): Point {
   'worklet';
   const { width, height } = getRotatedSize(frame);
   return {
-    x: clamp(frame.x, width / 2, area.w - width / 2),
-    y: clamp(frame.y, height / 2, area.h - height / 2),
+    x: clampNumber(frame.x, width / 2, area.w - width / 2),
+    y: clampNumber(frame.y, height / 2, area.h - height / 2),
   };
 }
 

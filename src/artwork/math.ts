@@ -8,7 +8,7 @@ export interface Size {
   height: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }

@@ -1,6 +1,6 @@
 import { clampLayerPosition, getFitFactor, getLayerFrame, type Area } from './geometry';
 import { FONT_SIZE_RANGE, IMAGE_SCALE_RANGE, type Range } from './limits';
-import { clamp, roundTo } from './math';
+import { clampNumber, roundTo } from './math';
 import type { Layer } from './types';
 
 /** Returns the resize factors that keep the layer's `fontSize` or `scale` in its range. */
@@ -16,10 +16,10 @@ export function resizeLayer<Kind extends Layer>(layer: Kind, factor: number): Ki
     return layer;
   }
   if (layer.type === 'image') {
-    const scale = clamp(layer.scale * factor, IMAGE_SCALE_RANGE.min, IMAGE_SCALE_RANGE.max);
+    const scale = clampNumber(layer.scale * factor, IMAGE_SCALE_RANGE.min, IMAGE_SCALE_RANGE.max);
     return { ...layer, scale };
   }
-  const fontSize = clamp(layer.fontSize * factor, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
+  const fontSize = clampNumber(layer.fontSize * factor, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
   const scaleLength = (length: number) => roundTo((length * fontSize) / layer.fontSize, 2);
   return {
     ...layer,

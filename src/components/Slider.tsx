@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp, roundTo } from '../artwork/math';
+import { clampNumber, roundTo } from '../artwork/math';
 import { colors, COMPACT_FONT_SCALE, radii, sizes } from '../theme/tokens';
 import { Text } from './Text';
 
@@ -44,7 +44,7 @@ export function Slider(props: SliderProps) {
   const pointsPerUnit = length / Math.max(max - min, step);
   const originX = (origin - min) * pointsPerUnit;
   const thumbX = useDerivedValue(
-    () => (clamp(drag.get()?.value ?? value, min, max) - min) * pointsPerUnit,
+    () => (clampNumber(drag.get()?.value ?? value, min, max) - min) * pointsPerUnit,
   );
 
   function moveThumb(touchX: number): void {
@@ -56,7 +56,7 @@ export function Slider(props: SliderProps) {
     const x = touchX - THUMB_SIZE / 2 - current.grabOffset;
     const steppedValue = roundTo(Math.round((min + x / pointsPerUnit) / step) * step, 4);
     const isAtOrigin = Math.abs(x - originX) <= ORIGIN_SNAP_DISTANCE;
-    const nextValue = isAtOrigin ? origin : clamp(steppedValue, min, max);
+    const nextValue = isAtOrigin ? origin : clampNumber(steppedValue, min, max);
     if (nextValue !== current.value) {
       drag.set({ ...current, value: nextValue });
       scheduleOnRN(onChange, nextValue, `${sliderKey}:${dragCount.get()}`);
@@ -95,7 +95,7 @@ export function Slider(props: SliderProps) {
   function adjustValue(actionName: string): void {
     const amount = step * Math.ceil((max - min) / step / MAX_ADJUSTMENT_COUNT);
     const nextValue = value + (actionName === 'increment' ? amount : -amount);
-    onChange(clamp(roundTo(nextValue, 4), min, max), nanoid());
+    onChange(clampNumber(roundTo(nextValue, 4), min, max), nanoid());
   }
 
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbX.get() }] }));

@@ -22,7 +22,7 @@ interface EditorOpeners {
   /** Downloads the design's photos first. Shows its own error and never rejects. */
   editDesign: (design: DesignDetail) => Promise<void>;
   /** Adds a layer and shows the editor in place of the camera or the library. */
-  placeImage: (image: LayerImage, target: ImageTarget) => void;
+  insertImage: (image: LayerImage, target: ImageTarget) => void;
 }
 
 /** The ways into the editor. Each requires an open account. */
@@ -46,7 +46,7 @@ export function useOpenEditor(): EditorOpeners {
       },
       editDesign: design =>
         dispatch(openDesignDraft(design)).then(() => navigation.navigate('Editor'), showError),
-      placeImage(image, target) {
+      insertImage(image, target) {
         if (target === 'newDraft') {
           dispatch(openBlankDraft());
         }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { FONT_SIZE_RANGE, MAX_GLYPH_COUNT, MAX_TEXT_LENGTH } from '../artwork/limits';
-import { clamp } from '../artwork/math';
+import { clampNumber } from '../artwork/math';
 import { fitTextLayer, wrapTextLayer, type TextLayerSource } from '../artwork/text/fitText';
 import type { FontSet } from '../artwork/text/fontFace';
 import {
@@ -136,7 +136,7 @@ export function restyleText(
 
 /** Sets the font size, within its range. An increase that exceeds the print area is rejected. */
 export function setFontSize(layer: TextLayer, requestedSize: number): AppThunk {
-  const fontSize = clamp(requestedSize, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
+  const fontSize = clampNumber(requestedSize, FONT_SIZE_RANGE.min, FONT_SIZE_RANGE.max);
   if (fontSize <= layer.fontSize) {
     // Smaller text can be wider, because a wrapped word returns to the previous line.
     return restyleText(layer.id, { fontSize });

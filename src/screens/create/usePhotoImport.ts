@@ -22,7 +22,7 @@ export function usePhotoImport(target: ImageTarget): PhotoImport {
   const services = useDeviceServices();
   const dispatch = useAppDispatch();
   const pickImage = useAlbumPicker();
-  const { placeImage } = useOpenEditor();
+  const { insertImage } = useOpenEditor();
   const { showToast } = useToast();
   const [isImporting, setIsImporting] = useState(false);
 
@@ -38,7 +38,7 @@ export function usePhotoImport(target: ImageTarget): PhotoImport {
       if (!image || !navigation.isFocused()) {
         return false;
       }
-      placeImage(image, target);
+      insertImage(image, target);
       return true;
     } catch {
       showToast(t('create.photo.notStored'), 'error');

@@ -32,12 +32,12 @@ export function useAddPhoto(target: ImageTarget): {
   const services = useDeviceServices();
   const store = useAppStore();
   const requireSignIn = useRequireSignIn();
-  const { placeImage } = useOpenEditor();
+  const { insertImage } = useOpenEditor();
   const { showToast } = useToast();
   const [downloadingPhotoId, setDownloadingPhotoId] = useState<string | null>(null);
   const latestImage = useRef<LayerImage>(null);
 
-  const downloadAndPlace = useCallback(
+  const insertPhoto = useCallback(
     async (image: LayerImage) => {
       latestImage.current = image;
       setDownloadingPhotoId(image.imageId);
@@ -50,21 +50,21 @@ export function useAddPhoto(target: ImageTarget): {
         return;
       }
       if (content) {
-        placeImage(image, target);
+        insertImage(image, target);
       } else {
         const isOnline = selectIsOnline(store.getState());
         showToast(t(isOnline ? 'library.downloadFailed' : 'library.offlinePhoto'), 'error');
       }
     },
-    [navigation, placeImage, services, showToast, store, t, target],
+    [navigation, insertImage, services, showToast, store, t, target],
   );
 
   const addPhoto = useCallback(
     (photo: StockPhoto) => {
       Keyboard.dismiss();
-      requireSignIn(() => void downloadAndPlace(toLayerImage(photo)));
+      requireSignIn(() => void insertPhoto(toLayerImage(photo)));
     },
-    [downloadAndPlace, requireSignIn],
+    [insertPhoto, requireSignIn],
   );
   return { addPhoto, downloadingPhotoId };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp } from '../../../artwork/math';
+import { clampNumber } from '../../../artwork/math';
 import { Icon } from '../../../components/Icon';
 import { motion } from '../../../theme/motion';
 import { colors, radii, sizes } from '../../../theme/tokens';
@@ -43,7 +43,7 @@ export function DraggableRow({
     onUpdate: event => {
       'worklet';
       const maxTop = (rowIds.length - 1) * ROW_HEIGHT;
-      const top = clamp(index * ROW_HEIGHT + event.translationY, 0, maxTop);
+      const top = clampNumber(index * ROW_HEIGHT + event.translationY, 0, maxTop);
       const order = rowIds.filter(id => id !== rowId);
       order.splice(Math.round(top / ROW_HEIGHT), 0, rowId);
       drag.set({ order, held: { rowId, top } });

@@ -26,7 +26,7 @@ export function LayersPanel(props: LayersPanelProps) {
   const dispatch = useAppDispatch();
   const drag = useSharedValue<RowDrag | null>(null);
   const layers = sortLayers(design.side.layers).reverse();
-  // A dropped row keeps its place through `drag` until the document has the new order.
+  // A dropped row keeps its position through `drag` until the document has the new order.
   useEffect(() => drag.set(null), [drag, design.side]);
   return (
     <ScrollView style={styles.list} contentContainerStyle={{ height: layers.length * ROW_HEIGHT }}>
