@@ -42,7 +42,7 @@ def download_remainder(client: httpx2.Client, url: str, partial_path: Path) -> N
     offset = partial_path.stat().st_size if partial_path.exists() else 0
     headers = {"Range": f"bytes={offset}-"} if offset else {}
     with client.stream("GET", url, headers=headers) as response:
-        if offset and response.status_code == httpx2.codes.REQUESTED_RANGE_NOT_SATISFIABLE:
+        if offset and response.status_code == httpx2.codes.RANGE_NOT_SATISFIABLE:
             return
         if not response.is_success:
             raise ValueError(f"the server returned status {response.status_code}")
