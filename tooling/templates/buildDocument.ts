@@ -4,7 +4,7 @@ import { IMAGE_BASE_SIZE, type Area } from '../../src/artwork/geometry';
 import { createBlankText, createImageLayer } from '../../src/artwork/layerFactory';
 import { rotatePoint, roundTo, toDegrees } from '../../src/artwork/math';
 import { loadTextFonts } from '../../src/artwork/text/fontFallback';
-import { layoutText } from '../../src/artwork/text/layoutText';
+import { getSpacingHeight, layoutText } from '../../src/artwork/text/layoutText';
 import type { DesignDocument, SideName } from '../../src/artwork/types';
 import type { ImageLayer, Side, TextLayer } from '../../src/services/api/generatedApi';
 import { loadPackageFont } from '../../src/testing/fonts';
@@ -29,7 +29,8 @@ async function buildTextLayer(
   const fonts = await loadTextFonts(layer, loadPackageFont);
   if (radius) {
     const { advanceWidth } = layoutText(layer, fonts);
-    layer.curve = roundToStep(toDegrees(advanceWidth / (radius * pixelsPerMm)), CURVE_STEP);
+    const spacingRadius = radius * pixelsPerMm + getSpacingHeight(Math.sign(radius)) * fontSize;
+    layer.curve = roundToStep(toDegrees(advanceWidth / spacingRadius), CURVE_STEP);
   }
   const { glyphs, inkWidth, inkHeight, origin } = layoutText(layer, fonts);
   const baselineOffset = rotatePoint(origin, layer.rotation);

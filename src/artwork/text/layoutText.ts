@@ -11,6 +11,8 @@ const MAX_WORD_SPLIT_FONT_SIZE = 24;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 /** In em. Keeps the arc of text with no advance (a lone mark) finite. */
 const MIN_RADIUS = 0.01;
+/** In em: between the x-height and the cap height of most fonts. */
+const LETTER_HEIGHT = 0.6;
 
 type TextProperties = Pick<
   TextLayer,
@@ -59,19 +61,27 @@ function shapeLines(
   });
 }
 
+/**
+ * Returns the height above the baseline, in em, at which curved letters keep their spacing. On a
+ * negative curve their tops converge, and would overlap if they were spaced along the baseline.
+ */
+export function getSpacingHeight(curve: number): number {
+  return curve < 0 ? LETTER_HEIGHT : 0;
+}
+
 /** Returns the y of the centre of the concentric baselines, so that none spans more than `curve`. */
 function getArcCenterY(lines: ShapedLine[], { curve, lineSpacing }: TextProperties): number {
   const centers = lines.map((line, index) => {
     const radius = Math.max(line.width / toRadians(Math.abs(curve)), MIN_RADIUS);
-    return index * lineSpacing + Math.sign(curve) * radius;
+    return index * lineSpacing - getSpacingHeight(curve) + Math.sign(curve) * radius;
   });
   return curve > 0 ? Math.max(...centers) : Math.min(...centers);
 }
 
 /** Maps a `point` of a straight baseline to the arc about (0, `centerY`). */
-function bendPoint(point: Point, centerY: number): Point & { rotation: number } {
+function bendPoint(point: Point, centerY: number, curve: number): Point & { rotation: number } {
   const radius = centerY - point.y;
-  const angle = point.x / radius;
+  const angle = point.x / (radius + getSpacingHeight(curve));
   return {
     x: radius * Math.sin(angle),
     y: centerY - radius * Math.cos(angle),
@@ -91,7 +101,7 @@ function placeGlyphs(
     const left = (width - line.width) * ALIGNMENT_FRACTIONS[properties.align] - width / 2;
     for (const { x, advance, glyphs } of line.clusters) {
       const middle = { x: left + x + advance / 2, y: index * properties.lineSpacing, rotation: 0 };
-      const anchor = centerY === null ? middle : bendPoint(middle, centerY);
+      const anchor = centerY === null ? middle : bendPoint(middle, centerY, properties.curve);
       const { rotation } = anchor;
       for (const glyph of glyphs) {
         const offset = rotatePoint({ x: glyph.x - advance / 2, y: glyph.y }, rotation);

@@ -186,6 +186,15 @@ describe('lines and curves', () => {
     expect(glyphs.map(glyph => glyph.rotation)).toEqual([-60, 0, 60]);
   });
 
+  test('a negative curve spreads the baseline so that the tops of letters stay apart', async () => {
+    const getGap = ({ glyphs }) => Math.hypot(glyphs[1].x - glyphs[0].x, glyphs[1].y - glyphs[0].y);
+    const straight = await createText('HHHHH');
+
+    const curved = await createText('HHHHH', { curve: -180 });
+
+    expect(getGap(curved)).toBeGreaterThan(1.5 * getGap(straight));
+  });
+
   test('glyph coordinates have at most two decimals', async () => {
     const { glyphs } = await createText('Rounded', { curve: 77, fontSize: 33 });
 
