@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SideName } from '../../artwork/types';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { SelectionMark } from '../../components/SelectionMark';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCachedImage } from '../../hooks/useCachedImage';
@@ -11,6 +12,7 @@ import type { StyleColor } from '../../services/api/generatedApi';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { formatPrice } from '../../translations/format';
 import type { Product } from './products';
+import { formatSizeRange } from './sizeRange';
 
 interface ProductCardProps {
   product: Product;
@@ -30,7 +32,7 @@ export const ProductCard = memo(function ProductCard({
   const { t } = useTranslation();
   const price = formatPrice(style.basePrice, style.currency);
   // Without its mock-up, as when offline, the design is shown on the shirt's colour.
-  const { hasFailed } = useCachedImage(color[`${sideName}ThumbUrl`]);
+  const { uri, hasFailed } = useCachedImage(color[`${sideName}ThumbUrl`]);
   return (
     <Touchable
       role="radio"
@@ -45,6 +47,7 @@ export const ProductCard = memo(function ProductCard({
         zoom={0.96}
         style={[styles.tile, hasFailed && { backgroundColor: color.hex }]}
       >
+        {!uri && !hasFailed && <Skeleton style={StyleSheet.absoluteFill} />}
         {selected && <SelectionMark />}
       </DocumentThumbnail>
       <Text
@@ -64,15 +67,26 @@ export const ProductCard = memo(function ProductCard({
       >
         {brandName}
       </Text>
-      <Text variant="caption" weight="medium" color={colors.textSecondary}>
-        {price}
-      </Text>
+      <View style={styles.details}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {price}
+        </Text>
+        <Text variant="caption" color={colors.hint} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatSizeRange(style.sizes)}
+        </Text>
+      </View>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   tile: { aspectRatio: 5 / 6 },
   name: { marginTop: spacing.xs },
 });
