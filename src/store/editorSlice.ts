@@ -44,7 +44,7 @@ function restoreEntry(state: EditorState, source: HistoryEntry[], target: Histor
   const entry = source.pop();
   if (entry && state.document) {
     target.push({ document: state.document, sideName: entry.sideName });
-    Object.assign(state, entry, { lastGroupKey: null });
+    Object.assign(state, entry, { lastGroupKey: null, editRejection: null });
   }
 }
 
@@ -87,6 +87,7 @@ export const editorSlice = createSlice({
     showSide(state, action: PayloadAction<SideName>) {
       state.sideName = action.payload;
       state.selectedLayerId = null;
+      state.editRejection = null;
     },
     setSelectedLayer(state, action: PayloadAction<string | null>) {
       state.selectedLayerId = action.payload;
