@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { fillField, pressButton } from '../support/app';
+import { openCreateTab } from '../support/create';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { locatePhotoTiles, openLibrary } from '../support/library';
@@ -75,4 +76,15 @@ test('first launch', async ({ page }) => {
 
   await pressButton(page, 'Try again');
   await expect(page.getByRole('button', { name: 'Browse as guest' })).toBeVisible();
+});
+
+test('a library without photos', async ({ page }) => {
+  await page.route(`${API_URL}/catalogue`, async route => {
+    const response = await route.fetch({ headers: {} });
+    await route.fulfill({ response, json: { ...(await response.json()), stockPhotos: [] } });
+  });
+  await openCreateTab(page);
+  await pressButton(page, /^Library/);
+  await expect(page.getByText('No photos yet')).toBeVisible();
+  await captureScreen(page, 'library-empty');
 });

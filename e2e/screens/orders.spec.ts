@@ -187,3 +187,27 @@ test('orders in each status', async ({ page, context }) => {
   await context.setOffline(true);
   await captureWithText(page, 'orders-offline', 'Statuses may be out of date.');
 });
+
+test('an order in production and delivered', async ({ page }) => {
+  const buyer = await createUser();
+  const order = await createOrder(buyer, design, { cardNumber: TEST_CARDS.accepted });
+  await openOrder(page, buyer, order);
+
+  await runOperatorCommand('orders', 'set-status', order.id, 'in_production');
+  await expectOrderStatus(page, 'In production');
+  await captureScreen(page, 'order-detail-production');
+  await runOperatorCommand('orders', 'set-status', order.id, 'shipped', '--tracking-number=IL 52');
+  await runOperatorCommand('orders', 'set-status', order.id, 'delivered');
+  await expectOrderStatus(page, 'Delivered');
+  await captureScreen(page, 'order-detail-delivered');
+});
+
+test('checkout of a design that was just deleted', async ({ page }) => {
+  const designer = await createUser();
+  const deletedDesign = await createDesign(designer);
+  const request = interceptRequest(page, `${API_URL}/designs/*/checkout`);
+  await openCheckout(page, await createUser(), deletedDesign);
+  await designer.client.delete(`/designs/${deletedDesign.id}`);
+  await (await request).continue();
+  await captureWithText(page, 'order-unavailable', "This shirt can't be ordered");
+});

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { OrderDetail } from '../../services/api/generatedApi';
 import { colors, spacing } from '../../theme/tokens';
 import { formatDay } from '../../translations/format';
+import { PhotoCredits } from '../design/PhotoCredits';
 import { AddressRow } from './DetailRow';
 import { OrderActions } from './OrderActions';
 import { OrderItem } from './OrderItem';
@@ -56,6 +57,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
         {order.trackingNumber ? <TrackingCard trackingNumber={order.trackingNumber} /> : null}
         <AddressRow order={order} />
         <PriceSummary quote={order} countryName={order.countryName} />
+        <PhotoCredits credits={order.designSnapshot.photoCredits} />
       </ScrollView>
       <OrderActions order={order} />
     </Screen>
