@@ -80,8 +80,7 @@ def expand_pixels(image: Image.Image) -> Image.Image:
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Return RGB, or RGBA if any pixel is translucent, with empty `info`."""
-    image = expand_pixels(image)
+    """Return expanded pixels as RGB, or as RGBA if any is translucent, with empty `info`."""
     if icc_profile := image.info.get("icc_profile"):
         image = apply_icc_profile(image, icc_profile)
     is_translucent = "A" in image.mode and image.getchannel("A").getextrema() != (255, 255)
