@@ -15,6 +15,18 @@ const restrictedPaths = [
   { name: 'lucide-react-native', message: 'Metro does not tree-shake: import icons/<name>.' },
   { name: 'date-fns', message: 'Metro does not tree-shake: import date-fns/<name>.' },
 ];
+/** Props that work in the preview and do nothing on a phone. */
+const previewOnlyProps = [
+  { selector: 'JSXAttribute[name.name="aria-live"]', message: 'Use useAnnouncement.' },
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'Use accessibilityRole="adjustable".',
+  },
+  {
+    selector: '[name.name="ActivityIndicator"] > JSXAttribute[name.name="aria-label"]',
+    message: 'Use accessible and accessibilityLabel.',
+  },
+];
 const devPattern = {
   group: ['**/dev/**', 'react-native-web', 'react-dom'],
   message: 'The app must not import development code.',
@@ -60,6 +72,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { paths: restrictedPaths, patterns: [devPattern] }],
+      'no-restricted-syntax': ['error', ...previewOnlyProps],
     },
   },
   {

@@ -80,7 +80,11 @@ export function ShareCard({ design, preview, onPreviewLoad, ref }: ShareCardProp
               {t('design.share.previewFailed')}
             </Text>
           ) : (
-            <ActivityIndicator aria-label={t('feed.loading')} color={colors.hint} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={t('feed.loading')}
+              color={colors.hint}
+            />
           )}
         </View>
       )}

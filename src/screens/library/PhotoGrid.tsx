@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { StockPhoto } from '../../services/api/generatedApi';
 import { colors, spacing } from '../../theme/tokens';
@@ -30,6 +31,8 @@ export function PhotoGrid({
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const list = useRef<FlashListRef<StockPhoto>>(null);
+  const countLabel = t('library.count', { count: photos.length });
+  useAnnouncement(countLabel);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [filterKey]);
 
   return (
@@ -48,8 +51,8 @@ export function PhotoGrid({
           <Text role="heading" variant="small" weight="semiBold" style={styles.title}>
             {title}
           </Text>
-          <Text aria-live="polite" variant="caption" color={colors.hint}>
-            {t('library.count', { count: photos.length })}
+          <Text variant="caption" color={colors.hint}>
+            {countLabel}
           </Text>
         </View>
       }
