@@ -1,6 +1,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
+import { enableMouseScrolling } from './mouseScrolling';
 
 // Skia reads the CanvasKit global when its modules are evaluated, so the app is imported after it.
 async function startPreview(): Promise<void> {
@@ -9,4 +10,5 @@ async function startPreview(): Promise<void> {
   createRoot(document.getElementById('root')!).render(<Preview />);
 }
 
+enableMouseScrolling();
 void startPreview();

@@ -37,12 +37,18 @@ body,
   text-rendering: geometricPrecision;
 }
 
+/* Shows the error below a focused field, as KeyboardAwareScrollView does on a phone. */
+.phone :has(input) {
+  scroll-padding-bottom: 96px;
+}
+
 .phone {
   position: relative;
   display: flex;
   margin: auto;
   overflow: clip;
   background: #fff;
+  user-select: none;
 }
 
 .phone.bezel {
