@@ -16,7 +16,15 @@ export function AppNavigation() {
       prefixes: ['inkloom://', apiUrl],
       // The default discards the link if a busy cold start takes more than 150 ms to return it.
       getInitialURL: () => Linking.getInitialURL(),
-      config: { initialRouteName: 'Tabs', screens: { DesignDetail: 'd/:designId' } },
+      config: {
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: {
+            screens: { Feed: 'feed', Create: 'create', Orders: 'orders', Profile: 'profile' },
+          },
+          DesignDetail: 'd/:designId',
+        },
+      },
     }),
     [apiUrl],
   );
