@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
@@ -17,8 +18,12 @@ import { useLeaveAuth } from './useLeaveAuth';
 
 const schema = z.object({ email: accountRules.email, password: accountRules.password });
 
+/** On a shorter screen the divider would push the sign-up button out of view. */
+const MIN_DIVIDER_SCREEN_HEIGHT = 700;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const { height } = useSafeAreaFrame();
   const { leaveSignedIn } = useLeaveAuth();
   const [signIn] = accountApi.endpoints.signIn.useMutation();
   const form = useForm({
@@ -54,10 +59,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onPress={() => navigation.navigate('ResetRequest', { email: form.getValues('email') })}
         style={styles.forgotButton}
       />
-      <Divider />
-      <Text variant="small" color={colors.hint} align="center">
-        {t('auth.signIn.newUser')}
-      </Text>
+      {height >= MIN_DIVIDER_SCREEN_HEIGHT && (
+        <>
+          <Divider />
+          <Text variant="small" color={colors.hint} align="center">
+            {t('auth.signIn.newUser')}
+          </Text>
+        </>
+      )}
       <Button
         variant="tonal"
         label={t('auth.signIn.createAccount')}

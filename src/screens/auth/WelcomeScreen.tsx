@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { Trans, useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
@@ -20,6 +21,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { data: appConfig } = accountApi.endpoints.getAppConfig.useQuery();
   const { leaveAsGuest } = useLeaveAuth();
   const { signInWith, pendingProvider } = useSocialSignIn();
+  // Above another screen, Welcome interrupts an action that needs an account.
+  const textKey = useNavigationState(state =>
+    state.routes[0]?.name === 'Welcome' ? 'auth.welcome' : 'auth.prompt',
+  );
 
   const renderLegalLink = (document: 'terms' | 'privacy') => (
     <Text
@@ -40,10 +45,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </View>
         <View style={styles.section}>
           <Text role="heading" variant="display" align="center">
-            {t('auth.welcome.title')}
+            {t(`${textKey}.title`)}
           </Text>
           <Text color={colors.hint} align="center">
-            {t('auth.welcome.message')}
+            {t(`${textKey}.message`)}
           </Text>
         </View>
         <View style={[styles.section, styles.actions]}>
@@ -68,7 +73,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Button
             variant="text"
             size="small"
-            label={t('auth.welcome.guest')}
+            label={t(`${textKey}.guest`)}
             testID="auth-button-guest"
             onPress={leaveAsGuest}
           />
@@ -86,7 +91,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg },
-  hero: { flexGrow: 1, minHeight: 160, alignSelf: 'stretch', overflow: 'hidden' },
+  hero: { flexGrow: 1, minHeight: 112, alignSelf: 'stretch', overflow: 'hidden' },
   heroImage: { position: 'absolute', width: '100%', height: '100%' },
   section: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xl },
   actions: { gap: spacing.md, paddingTop: spacing.md },
