@@ -12,6 +12,7 @@ import { orderApi } from '../../services/api/orderApi';
 import { useAppDispatch } from '../../store/hooks';
 import { cacheOrder } from '../../store/orderThunks';
 import { formatPrice } from '../../translations/format';
+import { spacing } from '../../theme/tokens';
 import { isPayable, isUnpaid } from './orderStatus';
 
 export function OrderActions({ order }: { order: OrderSummary }) {
@@ -116,6 +117,6 @@ export function OrderActions({ order }: { order: OrderSummary }) {
 
 const styles = StyleSheet.create({
   // Yoga resolves a button's `minWidth` against this row's parent, so the row has no padding.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -25,7 +25,7 @@ export function PriceSummary({ quote, countryName }: { quote: Quote; countryName
       ))}
       <View accessible style={[styles.line, styles.total]}>
         <Text variant="subheading" style={styles.label}>
-          {t('orders.price.total')}
+          {t('orders.price.total', { currency })}
         </Text>
         <Text variant="subheading" testID="order-text-total">
           {formatPrice(quote.total, currency)}

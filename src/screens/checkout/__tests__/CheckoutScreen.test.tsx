@@ -38,7 +38,7 @@ async function pressButton(name) {
 async function submitAddress() {
   fireEvent.press(await screen.findByRole('radio', { name: 'M' }));
   await pressButton('Continue');
-  await screen.findByText('Total');
+  await screen.findByText('Total (USD)');
   await pressButton('Continue to payment');
 }
 
