@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ImageSkeleton } from '../../components/ImageSkeleton';
 import { MockupTile } from '../../components/MockupTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -24,7 +25,9 @@ export function TemplateCard({ template, style }: TemplateCardProps) {
       onPress={() => requireSignIn(() => startTemplate(template))}
       style={[styles.card, style]}
     >
-      <MockupTile url={template.thumbUrl} />
+      <MockupTile url={template.thumbUrl}>
+        <ImageSkeleton url={template.thumbUrl} />
+      </MockupTile>
       <Text variant="small" weight="medium" numberOfLines={2}>
         {template.title}
       </Text>

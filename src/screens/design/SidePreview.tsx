@@ -19,10 +19,10 @@ export function SidePreview({ design, sideName, width }: SidePreviewProps) {
   const hasThumbnail = sideName === design.coverSide;
   return (
     <View style={{ width, height: (width * MOCKUP_HEIGHT) / MOCKUP_WIDTH }}>
-      {hasThumbnail && <RemoteImage url={design.thumbUrl} style={StyleSheet.absoluteFill} />}
-      {!hasThumbnail && !uri && !hasFailed && (
+      {!uri && !hasFailed && (
         <ActivityIndicator aria-hidden color={colors.hint} style={StyleSheet.absoluteFill} />
       )}
+      {hasThumbnail && <RemoteImage url={design.thumbUrl} style={StyleSheet.absoluteFill} />}
       {!(hasThumbnail && hasFailed) && <RemoteImage url={url} style={StyleSheet.absoluteFill} />}
     </View>
   );

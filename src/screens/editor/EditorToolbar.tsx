@@ -9,6 +9,9 @@ import { TOOL_ICONS, TOOLS_BY_MODE, type PanelTool, type Tool, type ToolMode } f
 
 export const TOOLBAR_HEIGHT = 56;
 
+/** The largest scale at which six labels fit across 360 points. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 interface EditorToolbarProps {
   mode: ToolMode;
   activeTool: PanelTool;
@@ -28,7 +31,11 @@ export function EditorToolbar({ mode, activeTool, onPress }: EditorToolbarProps)
             style={[styles.tool, tool === activeTool && styles.active]}
           >
             <Icon glyph={TOOL_ICONS[tool]} />
-            <CompactText weight={tool === activeTool ? 'semiBold' : 'medium'} style={styles.label}>
+            <CompactText
+              weight={tool === activeTool ? 'semiBold' : 'medium'}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={styles.label}
+            >
               {t(`editor.tools.${tool}`)}
             </CompactText>
           </Touchable>

@@ -1,12 +1,13 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ImageSkeleton } from '../../components/ImageSkeleton';
 import { MockupTile } from '../../components/MockupTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePushScreen } from '../../hooks/usePushScreen';
 import type { DesignSummary } from '../../services/api/generatedApi';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { colors, COMPACT_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { formatDay } from '../../translations/format';
 import { LikeButton } from './LikeButton';
 
@@ -23,6 +24,7 @@ export function DesignCard({ design, caption, style }: DesignCardProps) {
   const pushScreen = usePushScreen();
   const { title, createdAt, remixOfId } = design;
   const name = design.owner.displayName;
+  const titleLineCount = PixelRatio.getFontScale() > COMPACT_FONT_SCALE ? 2 : 1;
   return (
     <View testID="feed-card-design" style={style}>
       <Touchable
@@ -33,8 +35,10 @@ export function DesignCard({ design, caption, style }: DesignCardProps) {
         <MockupTile
           url={design.thumbUrl}
           tag={remixOfId ? { label: t('feed.card.remixTag'), icon: Repeat2 } : undefined}
-        />
-        <Text variant="small" weight="semiBold" numberOfLines={1} style={styles.title}>
+        >
+          <ImageSkeleton url={design.thumbUrl} />
+        </MockupTile>
+        <Text variant="small" weight="semiBold" numberOfLines={titleLineCount} style={styles.title}>
           {title}
         </Text>
       </Touchable>

@@ -50,27 +50,31 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>) {
         }
       />
       {!isOnline && <OfflineBanner message={t('library.offlineBanner')} />}
-      <View style={styles.search}>
-        <SearchField
-          label={t('library.searchLabel')}
-          placeholder={t('library.searchPlaceholder', { count: stockPhotos.length })}
-          maxLength={MAX_SEARCH_LENGTH}
-          testID="library-input-search"
-          value={filter.searchText}
-          onChangeText={filter.setSearchText}
-        />
-      </View>
-      <View style={styles.categories}>
-        <ChipRow
-          label={t('library.categories')}
-          options={[
-            { value: ALL_CATEGORIES, label: t('library.all') },
-            ...filter.categories.map(value => ({ value, label: getShortCategoryName(value) })),
-          ]}
-          value={category}
-          onChange={filter.setCategory}
-        />
-      </View>
+      {stockPhotos.length > 0 && (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              label={t('library.searchLabel')}
+              placeholder={t('library.searchPlaceholder', { count: stockPhotos.length })}
+              maxLength={MAX_SEARCH_LENGTH}
+              testID="library-input-search"
+              value={filter.searchText}
+              onChangeText={filter.setSearchText}
+            />
+          </View>
+          <View style={styles.categories}>
+            <ChipRow
+              label={t('library.categories')}
+              options={[
+                { value: ALL_CATEGORIES, label: t('library.all') },
+                ...filter.categories.map(value => ({ value, label: getShortCategoryName(value) })),
+              ]}
+              value={category}
+              onChange={filter.setCategory}
+            />
+          </View>
+        </>
+      )}
       {results.length > 0 ? (
         <PhotoGrid
           title={query ? searchTitle : category || t('library.allPhotos')}

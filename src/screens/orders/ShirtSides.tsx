@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ImageSkeleton } from '../../components/ImageSkeleton';
 import { MockupTile } from '../../components/MockupTile';
 import type { DesignPreview } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
@@ -19,7 +20,9 @@ export function ShirtSides({ design }: { design: DesignPreview }) {
           label={t('orders.sideLabel', { title: design.title, side })}
           tag={{ label: side }}
           style={styles.tile}
-        />
+        >
+          <ImageSkeleton url={url} />
+        </MockupTile>
       ))}
     </View>
   );

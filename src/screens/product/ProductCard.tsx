@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SideName } from '../../artwork/types';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
+import { ImageSkeleton } from '../../components/ImageSkeleton';
 import { SelectionMark } from '../../components/SelectionMark';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCachedImage } from '../../hooks/useCachedImage';
@@ -31,8 +31,9 @@ export const ProductCard = memo(function ProductCard({
 }: ProductCardProps) {
   const { t } = useTranslation();
   const price = formatPrice(style.basePrice, style.currency);
+  const mockupUrl = color[`${sideName}ThumbUrl`];
   // Without its mock-up, as when offline, the design is shown on the shirt's colour.
-  const { uri, hasFailed } = useCachedImage(color[`${sideName}ThumbUrl`]);
+  const { hasFailed } = useCachedImage(mockupUrl);
   return (
     <Touchable
       role="radio"
@@ -47,7 +48,7 @@ export const ProductCard = memo(function ProductCard({
         zoom={0.96}
         style={[styles.tile, hasFailed && { backgroundColor: color.hex }]}
       >
-        {!uri && !hasFailed && <Skeleton style={StyleSheet.absoluteFill} />}
+        <ImageSkeleton url={mockupUrl} />
         {selected && <SelectionMark />}
       </DocumentThumbnail>
       <Text
