@@ -65,7 +65,7 @@ export const CLUB_TEMPLATES: TemplateSource[] = [
         size: 30,
         y: 278,
         radius: -132,
-        letterSpacing: 0.23,
+        letterSpacing: 0.11,
       },
       { text: '19', fontId: 'besley', colorHex: '#FFCF70', size: 21, x: -120, y: 162 },
       { text: '86', fontId: 'besley', colorHex: '#FFCF70', size: 21, x: 120, y: 162 },
