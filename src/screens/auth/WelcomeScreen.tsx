@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
         <Logo height={38} />
         <View aria-hidden style={styles.hero}>
-          <Image source={welcomeShirts} resizeMode="cover" style={styles.heroImage} />
+          <Image source={welcomeShirts} resizeMode="contain" style={styles.heroImage} />
         </View>
         <View style={styles.section}>
           <Text role="heading" variant="display" align="center">
@@ -92,7 +92,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg },
   hero: { flexGrow: 1, minHeight: 112, alignSelf: 'stretch', overflow: 'hidden' },
-  heroImage: { position: 'absolute', width: '100%', height: '100%' },
+  // On a tall screen the outer shirts extend past its edges.
+  heroImage: { position: 'absolute', left: '-20%', width: '140%', height: '100%' },
   section: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xl },
   actions: { gap: spacing.md, paddingTop: spacing.md },
   link: { textDecorationLine: 'underline' },

@@ -22,5 +22,6 @@ export function getLicenseUrl(license: string): string | null {
 
 export function formatCredit(credit: PhotoCredit, length: 'short' | 'full'): string {
   const text = t(`design.credits.${length}`, { ...credit, license: formatLicense(credit.license) });
-  return length === 'full' && credit.source ? `${text} (${credit.source})` : text;
+  const hasLink = credit.source.startsWith('http');
+  return length === 'full' && hasLink ? `${text} (${credit.source})` : text;
 }

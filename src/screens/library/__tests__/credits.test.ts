@@ -29,6 +29,7 @@ test.each([
 
 test.each([
   ['https://example.com/fox', ' (https://example.com/fox)'],
+  ['Debian package wallpapers 1.0', ''],
   ['', ''],
 ])('a full credit with the source %j ends in %j', (source, expectedSuffix) => {
   const credit = { title: 'Fox', author: 'Ana', license: 'CC-BY-4.0', source };
