@@ -1,5 +1,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { defineConfig, type Plugin } from 'vite';
 
 // Libraries publish their browser implementations as `.web.*` files. The app has none.
@@ -29,7 +31,9 @@ function createWorkletPlugin(): Plugin {
           configFile: false,
           sourceMaps: true,
           parserOpts: { plugins: ['jsx', 'typescript'] },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
         });
         return { code: result?.code ?? code, map: result?.map };
       },
@@ -51,12 +55,24 @@ function createImageRequirePlugin(): Plugin {
   };
 }
 
+/** Holds requests until the API answers, so that an early visit does not get the retry screen. */
+function createApiWaitPlugin(): Plugin {
+  return {
+    name: 'wait-for-api',
+    configureServer(server) {
+      const apiStarted = once(fork(`${import.meta.dirname}/waitForApi.mjs`), 'exit');
+      server.middlewares.use((_request, _response, next) => void apiStarted.then(() => next()));
+    },
+  };
+}
+
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../.cache/vite',
   clearScreen: false,
   envPrefix: 'API_PORT',
   plugins: [
+    createApiWaitPlugin(),
     createWorkletPlugin(),
     createImageRequirePlugin(),
     react({ exclude: [/node_modules/, /\.cache/] }),
@@ -70,7 +86,7 @@ export default defineConfig({
       plugins: [createWorkletPlugin(), createImageRequirePlugin()],
     },
   },
-  server: address,
+  server: { ...address, warmup: { clientFiles: ['./preview/Preview.tsx'] } },
   preview: address,
   build: {
     outDir: '../.cache/preview',

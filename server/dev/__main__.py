@@ -68,8 +68,14 @@ def prepare_photos(context: typer.Context) -> None:
 
 
 @app.command("api")
-def run_api() -> None:
+def run_api(
+    context: typer.Context,
+    prepare: Annotated[bool, typer.Option(help="Run `prepare` first.")] = False,
+) -> None:
     """Run the API with local SMTP and OpenID servers."""
+    if prepare:
+        typer.echo("Preparing the database. The preview opens when the API is ready.")
+        prepare_content(context)
     with (
         run_smtp_server(options.smtp_port, options.data_directory / "mail.jsonl"),
         run_openid_server(options.openid_port),

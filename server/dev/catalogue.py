@@ -1,5 +1,3 @@
-import os
-
 from dev.settings import CATALOGUE_DIRECTORY, REPOSITORY_DIRECTORY, DevOptions
 from inkloom.catalogue.importing.photos import MANIFEST_NAME
 from inkloom.catalogue.importing.service import (
@@ -7,7 +5,6 @@ from inkloom.catalogue.importing.service import (
     import_catalogue,
     import_photo_pack,
 )
-from inkloom.process_pool import NICE_INCREMENT
 from inkloom.resources import Resources
 
 
@@ -22,8 +19,6 @@ async def import_extended_photos(resources: Resources, options: DevOptions) -> N
         directory = REPOSITORY_DIRECTORY / options.stock_photo_directory
     elif not (directory / MANIFEST_NAME).exists():
         return
-    # The API and the preview are starting at the same time.
-    os.nice(NICE_INCREMENT)
     changes = await import_photo_pack(resources, directory)
     if changed_count := changes.added_count + changes.updated_count:
         print(f"Imported {changed_count} photos from {directory}")
