@@ -22,6 +22,6 @@ export function getLicenseUrl(license: string): string | null {
 
 export function formatCredit(credit: PhotoCredit, length: 'short' | 'full'): string {
   const text = t(`design.credits.${length}`, { ...credit, license: formatLicense(credit.license) });
-  const hasLink = credit.source.startsWith('http');
-  return length === 'full' && hasLink ? `${text} (${credit.source})` : text;
+  const hasLink = length === 'full' && credit.source.startsWith('http');
+  return hasLink ? `${text} (${credit.source})` : text;
 }
