@@ -3,6 +3,8 @@
 import asyncio
 import socket
 import subprocess
+import sys
+from pathlib import Path
 
 import pytest
 import uvicorn
@@ -51,7 +53,7 @@ async def test_generated_requests_get_documented_responses(
         "path.user_id" = "{other_client.user_id}"
     """)
     command = [
-        "schemathesis",
+        Path(sys.executable).with_name("schemathesis"),
         "run",
         str(SERVER_DIRECTORY / "openapi.json"),
         f"--url={server_url}",
