@@ -53,6 +53,7 @@ async def test_generated_requests_get_documented_responses(
         "path.user_id" = "{other_client.user_id}"
     """)
     command = [
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
         str(SERVER_DIRECTORY / "openapi.json"),
