@@ -21,7 +21,8 @@ class DevOptions(BaseSettings):
     preview_port: int = 5173
     smtp_port: int = 8025
     openid_port: int = 9400
-    data_directory: Path = SERVER_DIRECTORY / ".data"
+    # Outside the repository, because every clone shares the database that refers to its files.
+    data_directory: Path = Path.home() / ".inkloom-dev"
     stock_photo_directory: Path | None = None
 
 
