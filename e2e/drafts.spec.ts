@@ -1,6 +1,7 @@
-import { createUser } from './support/api';
+import { createUser, getCatalogue } from './support/api';
 import { fillField, openApp, openTab, pressButton } from './support/app';
 import { signIn } from './support/auth';
+import { pauseRequests } from './support/community';
 import {
   createAlbumPhoto,
   expectLayerCount,
@@ -50,4 +51,21 @@ test('a guest who chooses a template signs in and then edits it', async ({ page 
   await signIn(page, await createUser());
 
   await expectLayerCount(page, 4);
+});
+
+test('a template opens when its picture arrives during the press', async ({ page }) => {
+  const { title, thumbUrl, front } = (await getCatalogue()).templates[0]!;
+  const resumeRequests = await pauseRequests(page, `**${thumbUrl}`);
+  await openCreateTab(page);
+  const card = page.getByRole('button', { name: `${title} template` });
+  const skeleton = card.locator('svg');
+  await expect(skeleton).toBeAttached();
+
+  await card.hover();
+  await page.mouse.down();
+  resumeRequests();
+  await expect(skeleton).not.toBeAttached();
+  await page.mouse.up();
+
+  await expectLayerCount(page, front.layers.length);
 });

@@ -39,5 +39,11 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.chip },
+  skeleton: {
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    backgroundColor: colors.chip,
+    // A press is lost if its target unmounts before the release.
+    pointerEvents: 'none',
+  },
 });
