@@ -3,12 +3,13 @@ import zlib
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageOps, ImageStat
 
 from inkloom.errors import InvalidInputError
 from inkloom.media.images import ingest_image
 from tests.fixtures.designs import encode_image
 
+NOISE = Image.effect_noise((64, 64), 20).convert("RGB")
 CORNER_COLORS = [(255, 0, 0), (0, 255, 0), (0, 0, 255), (255, 255, 0)]
 CORNER_ORIGINS = [(0, 0), (30, 0), (0, 20), (30, 20)]
 # How a camera that writes each orientation tag has transformed the upright picture.
@@ -32,10 +33,10 @@ def ingest_and_open(content):
     return Image.open(BytesIO(ingest_image(content).original))
 
 
-def encode_with_orientation(image, orientation):
+def encode_with_orientation(image, orientation, **options):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
-    return encode_image(image, "JPEG", exif=exif)
+    return encode_image(image, "JPEG", exif=exif, **options)
 
 
 def create_display_p3_profile():
@@ -73,6 +74,29 @@ def test_portrait_camera_photo_is_3000_by_4000():
     image = ingest_image(encode_with_orientation(Image.new("RGB", (4032, 3024)), 6))
 
     assert (image.width, image.height) == (3000, 4000)
+
+
+def test_upright_jpeg_is_stored_almost_unchanged():
+    content = encode_image(NOISE, "JPEG", quality=80)
+
+    difference = ImageChops.difference(ingest_and_open(content), Image.open(BytesIO(content)))
+
+    assert max(ImageStat.Stat(difference).mean) < 0.1
+
+
+def test_upright_jpeg_keeps_its_file_size():
+    content = encode_image(NOISE, "JPEG", quality=80)
+
+    assert len(ingest_image(content).original) == pytest.approx(len(content), rel=0.02)
+
+
+def test_rotated_jpeg_is_not_compressed_again_at_its_own_low_quality():
+    content = encode_with_orientation(NOISE.crop((0, 0, 60, 60)), 3, quality=30)
+    expected = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    difference = ImageChops.difference(ingest_and_open(content), expected)
+
+    assert max(ImageStat.Stat(difference).mean) < 2
 
 
 def test_downscaled_png_keeps_its_transparency():

@@ -5,8 +5,10 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from itertools import chain, product
+from typing import TypeGuard
 
-from PIL import Image, ImageChops, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageOps, UnidentifiedImageError
+from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 from pillow_heif import register_heif_opener
 
 from inkloom.errors import InvalidInputError
@@ -20,6 +22,7 @@ MAX_SOURCE_LONG_SIDE = 65_000
 MAX_LONG_SIDE = 4000
 EDITOR_LONG_SIDE = 1280
 AVATAR_SIZE = 320
+UNKNOWN_SUBSAMPLING = -1
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 # Every combination of 16 levels of each channel.
 COLOR_GRID = Image.frombytes("RGB", (64, 64), bytes(chain(*product(range(0, 256, 17), repeat=3))))
@@ -81,8 +84,8 @@ def expand_pixels(image: Image.Image) -> Image.Image:
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
     """Return expanded pixels as RGB, or as RGBA if any is translucent, with empty `info`."""
-    if icc_profile := image.info.get("icc_profile"):
-        image = apply_icc_profile(image, icc_profile)
+    if transform := create_srgb_transform(image):
+        image = apply_color_transform(image, transform)
     is_translucent = "A" in image.mode and image.getchannel("A").getextrema() != (255, 255)
     image = image.convert("RGBA" if is_translucent else "RGB")
     image.info.clear()
@@ -93,16 +96,21 @@ def is_identity_transform(transform: ImageCms.ImageCmsTransform) -> bool:
     return max(ImageChops.difference(COLOR_GRID, transform.apply(COLOR_GRID)).tobytes()) <= 1
 
 
-def apply_icc_profile(image: Image.Image, icc_profile: bytes) -> Image.Image:
+def create_srgb_transform(image: Image.Image) -> ImageCms.ImageCmsTransform | None:
+    """Return None if the colours of `image` need no conversion."""
+    if not (icc_profile := image.info.get("icc_profile")):
+        return None
     color_mode = image.mode.removesuffix("A")
     try:
         transform = ImageCms.buildTransform(BytesIO(icc_profile), SRGB_PROFILE, color_mode, "RGB")
     except ImageCms.PyCMSError:
         # Viewers treat an image with an unusable profile as sRGB, so the user saw it that way.
-        return image
-    if color_mode == "RGB" and is_identity_transform(transform):
-        return image
-    converted_image = transform.apply(image.convert(color_mode))
+        return None
+    return None if color_mode == "RGB" and is_identity_transform(transform) else transform
+
+
+def apply_color_transform(image: Image.Image, transform: ImageCms.ImageCmsTransform) -> Image.Image:
+    converted_image = transform.apply(image.convert(image.mode.removesuffix("A")))
     if "A" in image.mode:
         converted_image.putalpha(image.getchannel("A"))
     return converted_image
@@ -118,7 +126,7 @@ def downscale_image(image: Image.Image, long_side: int) -> Image.Image:
     return image if size == image.size else image.resize(size, reducing_gap=2)
 
 
-def encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
+def encode_image(image: Image.Image, image_format: str, **options: object) -> bytes:
     output = BytesIO()
     image.save(output, image_format, **options)
     return output.getvalue()
@@ -128,9 +136,27 @@ def normalize_image(image: Image.Image) -> Image.Image:
     return convert_to_srgb(downscale_image(expand_pixels(image), MAX_LONG_SIDE))
 
 
-def encode_original(image: Image.Image, is_lossless: bool) -> bytes:
+def is_common_jpeg(image: Image.Image) -> TypeGuard[JpegImageFile]:
+    """Return whether `image` is a colour JPEG file with 4:4:4, 4:2:2 or 4:2:0 subsampling."""
+    return isinstance(image, JpegImageFile) and get_sampling(image) != UNKNOWN_SUBSAMPLING
+
+
+def has_normalized_pixels(source: Image.Image) -> bool:
+    return (
+        max(source.size) <= MAX_LONG_SIDE
+        and source.getexif().get(ExifTags.Base.Orientation, 1) == 1
+        and create_srgb_transform(source) is None
+    )
+
+
+def encode_original(image: Image.Image, source_content: bytes, is_lossless: bool) -> bytes:
     if is_lossless:
         return encode_image(image, "PNG", compress_level=1, compress_type=zlib.Z_RLE)
+    source = Image.open(BytesIO(source_content), formats=ACCEPTED_FORMATS)
+    if is_common_jpeg(source) and has_normalized_pixels(source):
+        # Unchanged pixels lose the least, in the smallest file, with the source's quantization.
+        tables = [table for _, table in sorted(source.quantization.items())]
+        return encode_image(image, "JPEG", qtables=tables, subsampling=get_sampling(source))
     return encode_image(image, "JPEG", quality=95, subsampling=0)
 
 
@@ -140,7 +166,7 @@ def ingest_image(content: bytes) -> IngestedImage:
     is_lossless = image.mode == "RGBA" or decoded.format in ("PNG", "GIF")
     # Pillow releases the GIL. `save` stores its options on the image, so each thread has its own.
     with ThreadPoolExecutor(1) as executor:
-        original = executor.submit(encode_original, image, is_lossless)
+        original = executor.submit(encode_original, image, content, is_lossless)
         editor_image = downscale_image(image, EDITOR_LONG_SIDE).copy()
         editor_copy = encode_image(editor_image, "WEBP", quality=90, method=1)
     return IngestedImage(

@@ -2,6 +2,7 @@
 
 import math
 
+import simplejpeg
 import skia
 
 from inkloom.rendering.layers import IMAGE_BASE_SIZE, ImageLayerInput
@@ -37,19 +38,27 @@ def get_min_width(layer: ImageLayerInput, source: ImageSource, resolution: float
     return resolution * frame_width / layer.crop.w
 
 
-def decode_image(content: bytes, min_width: float = math.inf) -> skia.Image:
-    """Decode `content`. A JPEG is decoded at a reduced size of at least `min_width`."""
-    codec = skia.Codec.MakeFromData(skia.Data.MakeWithoutCopy(content))
-    info = codec.getInfo()
-    if codec.getEncodedFormat() == skia.kJPEG:
-        scales = (scale for scale in JPEG_SCALES if scale * info.width() >= min_width)
-        info = info.makeDimensions(codec.getScaledDimensions(min(scales, default=1)))
+def decode_jpeg(content: bytes, min_width: float) -> skia.Image:
+    """Decode at a reduced size of at least `min_width`. Skia's own decoder takes twice as long."""
+    height, width, *_ = simplejpeg.decode_jpeg_header(content, strict=False)
+    scale = min((scale for scale in JPEG_SCALES if scale * width >= min_width), default=1)
+    width, height = math.ceil(scale * width), math.ceil(scale * height)
     bitmap = skia.Bitmap()
-    bitmap.allocPixels(info if info.isOpaque() else info.makeAlphaType(skia.kPremul_AlphaType))
-    if (result := codec.getPixels(bitmap.pixmap())) != skia.Codec.kSuccess:
-        raise ValueError(f"cannot decode an image of {len(content)} bytes: {result.name}")
+    bitmap.allocPixels(
+        skia.ImageInfo.Make(width, height, skia.kRGBA_8888_ColorType, skia.kOpaque_AlphaType)
+    )
+    simplejpeg.decode_jpeg(
+        content, "RGBA", min_width=width, min_height=height, buffer=bitmap, strict=False
+    )
     bitmap.setImmutable()
     return skia.Image.MakeFromBitmap(bitmap)
+
+
+def decode_image(content: bytes, min_width: float = math.inf) -> skia.Image:
+    """Decode `content` at its full size, or at a smaller one that is at least `min_width` wide."""
+    if simplejpeg.is_jpeg(content):
+        return decode_jpeg(content, min_width)
+    return skia.Image.MakeFromEncoded(skia.Data.MakeWithoutCopy(content)).makeRasterImage()
 
 
 def reduce_image(image: skia.Image, min_width: float) -> skia.Image:

@@ -14,6 +14,7 @@ from inkloom.media.images import (
     downscale_image,
     encode_image,
     fit_size,
+    is_common_jpeg,
     normalize_image,
 )
 
@@ -47,7 +48,8 @@ def is_normalized(content: bytes) -> bool:
     """Return whether the file is already upright sRGB of a permitted size, without metadata."""
     image = Image.open(BytesIO(content))
     return (
-        image.format in ("JPEG", "WEBP")
+        # The renderer's JPEG decoder rejects some of the other subsamplings.
+        (is_common_jpeg(image) or image.format == "WEBP")
         and image.mode in ("RGB", "RGBA")
         and max(image.size) <= MAX_LONG_SIDE
         and not getattr(image, "is_animated", False)
