@@ -1,15 +1,18 @@
 import asyncio
+import logging
 import os
 import signal
 from collections.abc import Callable
+from concurrent.futures import Future
 from concurrent.futures.process import BrokenProcessPool, ProcessPoolExecutor
 from functools import partial
 from importlib import import_module
 from multiprocessing import get_context
-from types import FrameType
-from typing import NoReturn, ParamSpec, TypeVar
+from typing import ParamSpec, TypeVar
 
 from inkloom.errors import InvalidInputError
+
+logger = logging.getLogger(__name__)
 
 ParametersT = ParamSpec("ParametersT")
 ResultT = TypeVar("ResultT")
@@ -20,13 +23,8 @@ MAX_CPU_SECONDS = 20
 PRELOADED_MODULES = ("inkloom.designs.content", "inkloom.media.images")
 
 
-def raise_cpu_limit_error(signal_number: int, frame: FrameType | None) -> NoReturn:
-    raise InvalidInputError("too_complex", "That's too detailed to process. Try something simpler.")
-
-
 def run_with_cpu_limit(function: Callable[[], ResultT], max_cpu_seconds: float) -> ResultT:
-    """The limit takes effect when the current call into a native library returns."""
-    signal.signal(signal.SIGPROF, raise_cpu_limit_error)
+    """SIGPROF ends the process. A Python handler would wait for a native call to return."""
     signal.setitimer(signal.ITIMER_PROF, max_cpu_seconds)
     try:
         return function()
@@ -42,6 +40,14 @@ def initialize_process() -> None:
         import_module(name)
 
 
+def start_executor() -> ProcessPoolExecutor:
+    """It has one process, because a process that ends fails every call of its executor."""
+    executor = ProcessPoolExecutor(1, get_context("spawn"), initialize_process)
+    # This starts the process, so that no request waits for its imports.
+    executor.submit(os.getpid)
+    return executor
+
+
 class ProcessPool:
     """Runs functions that hold the GIL outside the event loop's process.
 
@@ -50,17 +56,17 @@ class ProcessPool:
 
     def __init__(self, process_count: int, max_cpu_seconds: float = MAX_CPU_SECONDS) -> None:
         self._max_cpu_seconds = max_cpu_seconds
-        self._process_count = process_count
-        self._executor = self._create_executor() if process_count else None
+        self._executors = [start_executor() for _ in range(process_count)]
+        self._idle_indexes = asyncio.Queue[int]()
+        for index in range(process_count):
+            self._idle_indexes.put_nowait(index)
 
-    def _create_executor(self) -> ProcessPoolExecutor:
-        executor = ProcessPoolExecutor(
-            self._process_count, get_context("spawn"), initialize_process
-        )
-        # Each submission starts a process, so that no request waits for its imports.
-        for _ in range(self._process_count):
-            executor.submit(os.getpid)
-        return executor
+    def _submit_call(self, index: int, call: Callable[[], ResultT]) -> Future[ResultT]:
+        try:
+            return self._executors[index].submit(run_with_cpu_limit, call, self._max_cpu_seconds)
+        except BrokenProcessPool:
+            self._executors[index] = start_executor()
+            return self._executors[index].submit(run_with_cpu_limit, call, self._max_cpu_seconds)
 
     async def run_function(
         self,
@@ -68,19 +74,20 @@ class ProcessPool:
         *args: ParametersT.args,
         **kwargs: ParametersT.kwargs,
     ) -> ResultT:
-        executor = self._executor
-        if executor is None:
-            return function(*args, **kwargs)
         call = partial(function, *args, **kwargs)
+        if not self._executors:
+            return call()
+        index = await self._idle_indexes.get()
         try:
-            future = executor.submit(run_with_cpu_limit, call, self._max_cpu_seconds)
-            return await asyncio.wrap_future(future)
-        except BrokenProcessPool:
-            # An executor accepts no further work after one of its processes is killed.
-            if self._executor is executor:
-                self._executor = self._create_executor()
-            raise
+            return await asyncio.wrap_future(self._submit_call(index, call))
+        except BrokenProcessPool as error:
+            logger.warning("Pool process %d exceeded the CPU limit or was killed", index)
+            raise InvalidInputError(
+                "too_complex", "That took too long to process. Try again, or try something simpler."
+            ) from error
+        finally:
+            self._idle_indexes.put_nowait(index)
 
     def close(self) -> None:
-        if self._executor:
-            self._executor.shutdown(cancel_futures=True)
+        for executor in self._executors:
+            executor.shutdown(cancel_futures=True)
