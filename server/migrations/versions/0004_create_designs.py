@@ -25,6 +25,7 @@ def upgrade() -> None:
         sa.Column("preview_version", sa.Text(), nullable=False),
         sa.Column("like_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("deleted", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_removed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),

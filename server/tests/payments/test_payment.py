@@ -114,6 +114,15 @@ async def test_designer_can_pay_after_deleting_the_design(owner_client, private_
     assert (await post_payment(owner_client, order)).json()["status"] == "paid"
 
 
+async def test_designer_cannot_pay_after_the_operator_removes_the_design(
+    owner_client, public_design, run_cli
+):
+    order = await place_order(owner_client, public_design)
+    await run_cli("moderation", "remove-design", public_design["id"])
+
+    assert (await post_payment(owner_client, order)).json()["code"] == "design_not_found"
+
+
 async def test_payments_are_unavailable_without_a_gateway(
     app, resources, monkeypatch, buyer_client, unpaid_order
 ):

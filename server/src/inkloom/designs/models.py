@@ -50,6 +50,8 @@ class Design(Base):
     preview_version: Mapped[str]
     like_count: Mapped[int] = mapped_column(server_default="0")
     deleted: Mapped[bool] = mapped_column(server_default="false")
+    # Deleted by the operator, not by its owner.
+    is_removed: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
     # The sort key of every list: the first publication time, and until then the creation time.

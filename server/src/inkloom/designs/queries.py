@@ -24,6 +24,10 @@ from inkloom.social.models import Like
 IS_DESIGN_PUBLIC = (Design.visibility == literal_column("'public'")) & ~Design.deleted
 
 
+def create_design_not_found_error() -> NotFoundError:
+    return NotFoundError("design_not_found", "This design is no longer available.")
+
+
 def is_user_visible(viewer_id: UUID | BindParameter[UUID] | None) -> ColumnElement[bool]:
     """Match active `User` rows that have no block with the viewer in either direction."""
     if viewer_id is None:
@@ -67,7 +71,7 @@ async def get_visible_design(
         query.with_for_update(of=Design, key_share=True) if lock else query
     )
     if design is None:
-        raise NotFoundError("design_not_found", "This design is no longer available.")
+        raise create_design_not_found_error()
     return design
 
 

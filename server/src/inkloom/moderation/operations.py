@@ -50,9 +50,11 @@ async def resolve_report(session: AsyncSession, report_id: UUID, resolution: str
 
 
 async def remove_design(session: AsyncSession, design_id: UUID) -> int:
-    """Delete a design as its owner would, and return the count of reports that this resolves."""
-    if await session.get(Design, design_id) is None:
+    """Delete a design, and return the count of reports that this resolves."""
+    design = await session.get(Design, design_id)
+    if design is None:
         raise NotFoundError("design_not_found", f"No design has the id {design_id}")
+    design.is_removed = True
     await delete_designs(session, Design.id == design_id)
     return await resolve_reports(session, Report.target_id == design_id, "Design removed")
 

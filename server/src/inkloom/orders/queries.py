@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload, undefer
 
 from inkloom.catalogue.models import Brand, Style, StyleColor
-from inkloom.designs.queries import get_visible_design
+from inkloom.designs.models import Design
+from inkloom.designs.queries import create_design_not_found_error, get_visible_design
 from inkloom.errors import ConflictError, NotFoundError
 from inkloom.orders.models import Order
 from inkloom.orders.schemas import StoredSnapshot
@@ -56,5 +57,7 @@ async def get_payable_style(session: AsyncSession, order: Order) -> Style:
     snapshot = StoredSnapshot.model_validate(order.design_snapshot)
     if snapshot.owner_id != order.buyer_id:
         await get_visible_design(session, order.buyer_id, order.design_id)
+    elif await session.scalar(select(Design.is_removed).filter_by(id=order.design_id)):
+        raise create_design_not_found_error()
     _, style, _ = await get_available_product(session, snapshot.color_id)
     return style
