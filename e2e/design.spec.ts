@@ -17,6 +17,21 @@ test('Remix makes a private copy that is marked as a remix', async ({ page }) =>
   await expect(page.getByRole('button', { name: /^Remixed from/ })).toContainText('by Maya Torres');
 });
 
+test('a Remix that is retried after a lost response makes one copy', async ({ page }) => {
+  const { viewer, design } = await createCommunity();
+  await openApp(page, viewer, `/d/${design.id}`);
+  await page.route('**/remix', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await Promise.all([
+    page.waitForEvent('requestfailed', request => request.url().endsWith('/remix')),
+    pressButton(page, 'Remix'),
+  ]);
+
+  await pressButton(page, 'Remix');
+
+  await expect(page.getByTestId('editor-canvas')).toBeVisible();
+  expect((await viewer.client.get('/designs')).data.items).toHaveLength(1);
+});
+
 test('a design that does not allow remixing has no Remix button', async ({ page }) => {
   const { viewer, design } = await createCommunity({ allowRemix: false });
 

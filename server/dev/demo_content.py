@@ -37,10 +37,9 @@ def read_avatar(file_name: str) -> bytes:
 async def import_user(resources: Resources, key: str, demo: DemoUser, password: str) -> UUID:
     email = f"{key}@example.com"
     async with resources.begin_transaction() as session:
-        if user_id := await session.scalar(select(User.id).filter_by(email=email)):
-            return user_id
         request = SignUpRequest(email=email, password=password, display_name=demo.display_name)
-        user = await create_user(session, request)
+        user = await session.scalar(select(User).filter_by(email=email))
+        user = user or await create_user(session, request)
         update = AccountUpdate(bio=demo.bio)
         if demo.avatar_photo:
             avatar = read_avatar(demo.avatar_photo)
@@ -72,8 +71,7 @@ async def import_design(
             select(Design).filter_by(owner_id=owner_id, idempotency_key=idempotency_key)
         )
         if design is None and source_id:
-            design = await remix_design(session, resources, owner_id, source_id)
-            design.idempotency_key = idempotency_key
+            design = await remix_design(session, resources, owner_id, source_id, idempotency_key)
         # A remix has its source's title until it is edited, which a repeated key does.
         if design is None or design.title != request.title:
             design = await create_design(session, resources, owner_id, request, idempotency_key)

@@ -11,6 +11,9 @@ def upgrade() -> None:
     op.create_table(
         "file_deletions",
         sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column(
+            "due_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
         sa.PrimaryKeyConstraint("prefix", name=op.f("pk_file_deletions")),
     )
     op.create_table(

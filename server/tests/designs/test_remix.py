@@ -1,5 +1,10 @@
-async def create_remix(client, design):
-    return (await client.post(f"/designs/{design['id']}/remix")).json()
+import asyncio
+
+RETRY_HEADERS = {"Idempotency-Key": "remix-1"}
+
+
+async def create_remix(client, design, headers=None):
+    return (await client.post(f"/designs/{design['id']}/remix", headers=headers)).json()
 
 
 async def test_remix_is_a_private_copy_that_names_its_source(other_client, public_design):
@@ -7,6 +12,24 @@ async def test_remix_is_a_private_copy_that_names_its_source(other_client, publi
 
     assert (remix["ownerId"], remix["visibility"]) == (other_client.user_id, "private")
     assert (remix["remixOfId"], remix["front"]) == (public_design["id"], public_design["front"])
+
+
+async def test_repeated_idempotency_key_makes_one_remix(other_client, public_design):
+    first, second = await asyncio.gather(
+        *(create_remix(other_client, public_design, RETRY_HEADERS) for _ in range(2))
+    )
+
+    assert first["id"] == second["id"]
+
+
+async def test_idempotency_key_of_another_source_is_refused(
+    other_client, public_design, upload_design
+):
+    await create_remix(other_client, public_design, RETRY_HEADERS)
+
+    error = await create_remix(other_client, upload_design, RETRY_HEADERS)
+
+    assert error["code"] == "idempotency_key_reused"
 
 
 async def test_remix_needs_the_permission_of_the_designer(

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useToast } from '../../hooks/useToast';
@@ -23,6 +24,8 @@ export function useDesignEditor(designId: string): DesignEditor {
   const { currentData, refetch } = designApi.endpoints.getDesign.useQuery({ designId });
   const [remixDesign] = designApi.endpoints.remixDesign.useMutation();
   const [isOpening, setIsOpening] = useState(false);
+  // Retries repeat the key until one of them succeeds.
+  const [remixKey, setRemixKey] = useState(() => uuid.v4());
 
   async function openEditor(loadDesign: () => Promise<DesignDetail>): Promise<void> {
     setIsOpening(true);
@@ -38,7 +41,8 @@ export function useDesignEditor(designId: string): DesignEditor {
   }
 
   async function createRemix(): Promise<DesignDetail> {
-    const remix = await remixDesign({ designId }).unwrap();
+    const remix = await remixDesign({ designId, 'Idempotency-Key': remixKey }).unwrap();
+    setRemixKey(uuid.v4());
     showToast(t('design.remix.created'));
     return remix;
   }

@@ -113,6 +113,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({
         url: `/designs/${encodeURIComponent(String(queryArg.designId))}/remix`,
         method: 'POST',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
       }),
     }),
     getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
@@ -342,6 +345,7 @@ export type DeleteDesignApiArg = {
 export type RemixDesignApiResponse = /** status 201 Successful Response */ DesignDetail;
 export type RemixDesignApiArg = {
   designId: string;
+  'Idempotency-Key'?: string | null;
 };
 export type GetFeedApiResponse = /** status 200 Successful Response */ DesignPage;
 export type GetFeedApiArg = {

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from inkloom.catalogue.mockups import get_blank_preview, load_garment
 from inkloom.catalogue.models import Style, StyleColor
 from inkloom.designs.models import Design
-from inkloom.designs.previews import create_preview_version, read_preview, write_preview
+from inkloom.designs.previews import read_preview, reserve_preview_version, write_preview
 from inkloom.designs.scenes import load_entries, resolve_side
 from inkloom.designs.schemas import DesignInput
 from inkloom.designs.stored_side import StoredSide, StoredSides
@@ -97,7 +97,7 @@ async def prepare_content(
     previews = await asyncio.gather(
         *(prepare_side(resources, garments[name], name, sides[name], reusable) for name in sides)
     )
-    version = create_preview_version()
+    version = await reserve_preview_version(session)
     for name, preview in zip(sides, previews, strict=True):
         await write_preview(resources.storage, version, name, preview)
     return DesignContent(sides, version)

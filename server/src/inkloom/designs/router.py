@@ -117,10 +117,14 @@ async def delete_design(design_id: UUID, user: CurrentUser, session: DatabaseSes
 
 @router.post("/{design_id}/remix", status_code=201)
 async def remix_design(
-    design_id: UUID, user: CurrentUser, session: DatabaseSession, resources: AppResources
+    design_id: UUID,
+    user: CurrentUser,
+    session: DatabaseSession,
+    resources: AppResources,
+    idempotency_key: IdempotencyKey = None,
 ) -> DesignDetail:
     await enforce_rate_limit(session, resources.settings, "saves_per_user", str(user.id))
-    remix = await service.remix_design(session, resources, user.id, design_id)
+    remix = await service.remix_design(session, resources, user.id, design_id, idempotency_key)
     return await load_detail(session, resources.settings, user.id, remix.id)
 
 

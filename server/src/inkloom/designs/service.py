@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from inkloom.database import acquire_advisory_lock
 from inkloom.designs.content import DesignContent, prepare_content
 from inkloom.designs.models import Design
-from inkloom.designs.previews import copy_previews, get_preview_prefix
+from inkloom.designs.previews import copy_previews, get_preview_prefix, reserve_preview_version
 from inkloom.designs.queries import get_own_design, get_visible_design
 from inkloom.designs.schemas import DesignInput, Visibility
 from inkloom.designs.stored_side import STORED_SIDES, list_printed_sides, list_upload_ids
-from inkloom.errors import ForbiddenError
+from inkloom.errors import ConflictError, ForbiddenError
 from inkloom.media.models import UploadReference
 from inkloom.media.service import set_upload_references
 from inkloom.media.tasks import schedule_file_deletion
@@ -101,14 +101,26 @@ async def update_design(
 
 
 async def remix_design(
-    session: AsyncSession, resources: Resources, user_id: UUID, source_id: UUID
+    session: AsyncSession,
+    resources: Resources,
+    user_id: UUID,
+    source_id: UUID,
+    idempotency_key: str | None,
 ) -> Design:
+    """A repeated `idempotency_key` returns the copy that its first request made."""
+    preview_version = await reserve_preview_version(session)
+    if idempotency_key and (design_id := await find_design_id(session, user_id, idempotency_key)):
+        design = await get_own_design(session, user_id, design_id)
+        if design.remix_of_id != source_id:
+            raise ConflictError("idempotency_key_reused", "Start this remix again.")
+        return design
     source = await get_visible_design(session, user_id, source_id, lock=True)
     if not source.allow_remix:
         raise ForbiddenError("remix_not_allowed", "This design isn't open to remixing.")
     design = Design(
         id=uuid4(),
         owner_id=user_id,
+        idempotency_key=idempotency_key,
         title=source.title,
         style_id=source.style_id,
         color_id=source.color_id,
@@ -116,10 +128,8 @@ async def remix_design(
         allow_remix=False,
         remix_of_id=source.id,
     )
-    content = DesignContent(
-        STORED_SIDES.validate_python(source.sides),
-        await copy_previews(resources.storage, source.preview_version),
-    )
+    await copy_previews(resources.storage, source.preview_version, preview_version)
+    content = DesignContent(STORED_SIDES.validate_python(source.sides), preview_version)
     await set_content(session, design, content)
     session.add(design)
     return design

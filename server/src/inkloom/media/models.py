@@ -43,8 +43,9 @@ class UploadReference(Base):
 
 
 class FileDeletion(Base):
-    """A storage prefix whose rows are gone and whose files are still to be deleted."""
+    """A storage prefix that no row refers to, and whose files are still to be deleted."""
 
     __tablename__ = "file_deletions"
 
     prefix: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[CreationTime]

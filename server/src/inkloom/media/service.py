@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from inkloom.media.images import ingest_image
 from inkloom.media.models import Upload, UploadReference
 from inkloom.media.signing import sign_url
+from inkloom.media.tasks import delete_files_unless_committed
 from inkloom.resources import Resources
 from inkloom.settings import Settings
 
@@ -17,6 +18,7 @@ async def create_upload(
 ) -> Upload:
     image = await resources.process_pool.run_function(ingest_image, content)
     upload = Upload(id=uuid4(), owner_id=owner_id, width=image.width, height=image.height)
+    await delete_files_unless_committed(session, upload.storage_prefix)
     await resources.storage.write_file(upload.original_key, image.original)
     await resources.storage.write_file(upload.editor_key, image.editor_copy)
     session.add(upload)

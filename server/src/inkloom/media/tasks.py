@@ -9,12 +9,14 @@ from inkloom.resources import Resources
 from inkloom.task_queue import enqueue_task, register_task
 
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=1)
+UNCOMMITTED_FILE_LIFETIME = timedelta(hours=1)
 DELETION_BATCH_SIZE = 200
 
 
 @register_task(interval=timedelta(minutes=10))
 async def delete_scheduled_files(resources: Resources) -> None:
-    batch = select(FileDeletion).limit(DELETION_BATCH_SIZE).with_for_update(skip_locked=True)
+    due_deletions = select(FileDeletion).where(FileDeletion.due_at <= func.now())
+    batch = due_deletions.limit(DELETION_BATCH_SIZE).with_for_update(skip_locked=True)
     while True:
         async with resources.begin_transaction() as session:
             deletions = (await session.scalars(batch)).all()
@@ -31,6 +33,14 @@ async def schedule_file_deletion(session: AsyncSession, prefixes: list[str]) -> 
         rows = [{"prefix": prefix} for prefix in prefixes]
         await session.execute(insert(FileDeletion).on_conflict_do_nothing(), rows)
         enqueue_task(session, delete_scheduled_files)
+
+
+async def delete_files_unless_committed(session: AsyncSession, prefix: str) -> None:
+    """Commit, and begin a transaction that keeps the files under `prefix` only if it commits."""
+    due_at = func.now() + UNCOMMITTED_FILE_LIFETIME
+    await session.execute(insert(FileDeletion).values(prefix=prefix, due_at=due_at))
+    await session.commit()
+    await session.execute(delete(FileDeletion).filter_by(prefix=prefix))
 
 
 async def delete_unreferenced_uploads(session: AsyncSession, scope: ColumnElement[bool]) -> None:

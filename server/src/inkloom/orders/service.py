@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from inkloom.catalogue.models import Style
 from inkloom.database import acquire_advisory_lock
 from inkloom.designs.models import Design
-from inkloom.designs.previews import copy_previews
+from inkloom.designs.previews import copy_previews, reserve_preview_version
 from inkloom.designs.queries import get_visible_design
 from inkloom.designs.stored_side import (
     STORED_SIDES,
@@ -99,6 +99,7 @@ async def create_order(
     idempotency_key: str | None,
 ) -> Order:
     """A repeated `idempotency_key` updates its unpaid order, so edits between retries are kept."""
+    preview_version = await reserve_preview_version(session)
     if idempotency_key and (order := await find_repeated_order(session, buyer_id, idempotency_key)):
         if order.design_id != request.design_id:
             raise ConflictError("idempotency_key_reused", "Start this order again.")
@@ -119,9 +120,10 @@ async def create_order(
         design_id=design.id,
         design_snapshot=snapshot.model_dump(mode="json"),
         sides=design.sides,
+        preview_version=preview_version,
     )
     await apply_changes(session, order, style, request)
-    order.preview_version = await copy_previews(resources.storage, design.preview_version)
+    await copy_previews(resources.storage, design.preview_version, preview_version)
     upload_ids = list_upload_ids(STORED_SIDES.validate_python(design.sides))
     await set_upload_references(session, order.id, upload_ids)
     session.add(order)
