@@ -53,6 +53,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
+        "apple_authorizations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_authorizations_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_apple_authorizations")),
+    )
+    op.create_table(
         "password_resets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
@@ -91,6 +100,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("social_sign_ins")
     op.drop_table("password_resets")
+    op.drop_table("apple_authorizations")
     op.drop_table("identities")
     op.drop_table("users")
     op.drop_table("rate_limit_windows")

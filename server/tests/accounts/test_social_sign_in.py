@@ -2,57 +2,26 @@ import asyncio
 import json
 from secrets import token_urlsafe
 
-import pytest
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from httpx2 import URL, AsyncClient
+from httpx2 import URL
 from sqlalchemy import update
 
-from dev.openid_server import DEMO_IDENTITY, run_openid_server
 from inkloom.accounts.models import SocialSignIn
 from inkloom.accounts.social_sign_in import get_or_create_user_id
+from tests.fixtures.social_sign_in import (
+    CALLBACK_PATH,
+    PROVIDER_MARKS,
+    authorize_at_provider,
+    get_deep_link,
+    post_exchange,
+    post_start,
+    sign_in_with_provider,
+)
 
-# The local provider uses deprecated Authlib interfaces.
-pytestmark = pytest.mark.filterwarnings("ignore::DeprecationWarning")
-
-CALLBACK_PATH = "/auth/social/callback"
-CODE_VERIFIER = token_urlsafe()
-
-
-@pytest.fixture(scope="module", autouse=True)
-def openid_server(dev_options):
-    with run_openid_server(dev_options.openid_port):
-        yield
-
-
-def post_start(client, **overrides):
-    body = {
-        "provider": "google",
-        "codeChallenge": create_s256_code_challenge(CODE_VERIFIER),
-        "redirectUrl": "inkloom://sign-in",
-    }
-    return client.post("/auth/social/start", json=body | overrides)
-
-
-async def authorize_at_provider(client, provider="google", form=None):
-    """Return the parameters that the provider sends to the callback."""
-    authorization_url = (await post_start(client, provider=provider)).json()["authorizationUrl"]
-    async with AsyncClient() as browser:
-        response = await browser.post(authorization_url, data=form or {"sub": DEMO_IDENTITY.sub})
-    return dict(URL(response.headers["location"]).params)
-
-
-async def get_deep_link(client, callback_parameters):
-    return URL((await client.get(CALLBACK_PATH, params=callback_parameters)).headers["location"])
-
-
-def post_exchange(client, deep_link, code_verifier=CODE_VERIFIER):
-    body = {"code": deep_link.params["code"], "codeVerifier": code_verifier}
-    return client.post("/auth/social", json=body)
+pytestmark = PROVIDER_MARKS
 
 
 async def sign_in_with_google(client):
-    deep_link = await get_deep_link(client, await authorize_at_provider(client))
-    return (await post_exchange(client, deep_link)).json()["user"]
+    return (await sign_in_with_provider(client, "google"))["user"]
 
 
 async def test_first_sign_in_takes_the_name_from_the_provider(guest_client):

@@ -1,6 +1,5 @@
 from hashlib import sha256
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
 
 import pytest
 from PIL import Image
@@ -13,6 +12,7 @@ from inkloom.catalogue.importing.tables import read_table
 from inkloom.cli.main import app as cli
 from tests.fixtures.catalogue import create_photo_row, read_rows, write_rows
 from tests.fixtures.designs import encode_image
+from tests.fixtures.http_server import run_http_server
 
 ORIGINAL = encode_image(Image.radial_gradient("L"), "JPEG")
 INTERRUPTION_OFFSET = 1000
@@ -40,14 +40,12 @@ class PublisherHandler(BaseHTTPRequestHandler):
 @pytest.fixture
 def publisher():
     """A loopback server with two photos."""
-    with ThreadingHTTPServer(("127.0.0.1", 0), PublisherHandler) as server:
+    with run_http_server(PublisherHandler) as server:
         server.files = {"/fox.jpg": ORIGINAL, "/owl.jpg": ORIGINAL}
         server.requests = []
         server.supports_ranges = True
         server.max_byte_count = None
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
-        server.shutdown()
 
 
 @pytest.fixture

@@ -4,12 +4,14 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts.models import Identity, PasswordReset, SocialSignIn, User, UserSession
+from inkloom.accounts.tasks import revoke_apple_authorizations
 from inkloom.designs.models import Design
 from inkloom.designs.service import delete_designs
 from inkloom.media.models import Upload
 from inkloom.media.service import set_upload_references
 from inkloom.media.tasks import delete_unreferenced_uploads
 from inkloom.social.service import delete_user_relations
+from inkloom.task_queue import enqueue_task
 
 
 async def delete_user(session: AsyncSession, user: User) -> None:
@@ -20,6 +22,7 @@ async def delete_user(session: AsyncSession, user: User) -> None:
     user.display_name, user.bio = "Deleted account", ""
     for model in (UserSession, PasswordReset, Identity, SocialSignIn):
         await session.execute(delete(model).filter_by(user_id=user.id))
+    enqueue_task(session, revoke_apple_authorizations)
     await delete_designs(session, Design.owner_id == user.id)
     await session.execute(update(Design).filter_by(owner_id=user.id).values(title=""))
     await set_upload_references(session, user.id, [])

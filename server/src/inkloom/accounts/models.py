@@ -79,6 +79,15 @@ class Identity(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
 
 
+class AppleAuthorization(Base):
+    """Apple requires that its token is revoked when the account is deleted. It has no other use."""
+
+    __tablename__ = "apple_authorizations"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), primary_key=True)
+    refresh_token: Mapped[str]
+
+
 class SocialSignIn(Base):
     """A sign-in that is in progress in the system browser."""
 

@@ -7,7 +7,11 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 
 import jwt
+from authlib.common.errors import AuthlibBaseError
+from authlib.integrations.httpx_client import AsyncOAuth2Client
 from authlib.integrations.starlette_client import OAuth, StarletteOAuth2App
+from httpx2 import HTTPError
+from joserfc.errors import JoseError
 
 from inkloom.accounts.models import SocialSignIn
 from inkloom.accounts.schemas import ProviderName
@@ -16,6 +20,7 @@ from inkloom.settings import Settings
 CALLBACK_PATH = "/auth/social/callback"
 PROVIDER_TIMEOUT_SECONDS = 10
 APPLE_SECRET_LIFETIME = timedelta(minutes=5)
+PROVIDER_ERRORS = (AuthlibBaseError, HTTPError, JoseError, ValueError)
 
 
 def list_providers(settings: Settings) -> list[ProviderName]:
@@ -84,8 +89,10 @@ async def create_authorization_url(settings: Settings, sign_in: SocialSignIn) ->
     return str(authorization["url"])
 
 
-async def fetch_claims(settings: Settings, sign_in: SocialSignIn, code: str) -> dict[str, Any]:
-    """Exchange `code`, and return the claims of the validated ID token."""
+async def exchange_provider_code(
+    settings: Settings, sign_in: SocialSignIn, code: str
+) -> tuple[dict[str, Any], str | None]:
+    """Return the claims of the validated ID token, and any refresh token."""
     client = create_client(settings, sign_in.provider)
     token = await client.fetch_access_token(
         settings.public_url + CALLBACK_PATH, code=code, code_verifier=sign_in.code_verifier
@@ -93,4 +100,21 @@ async def fetch_claims(settings: Settings, sign_in: SocialSignIn, code: str) -> 
     claims = await client.parse_id_token(token, sign_in.nonce)
     if claims is None:
         raise ValueError(f"the token response of provider {sign_in.provider!r} has no id_token")
-    return dict(claims)
+    return dict(claims), token.get("refresh_token")
+
+
+async def revoke_apple_token(settings: Settings, refresh_token: str) -> None:
+    provider = create_client(settings, "apple")
+    metadata = await provider.load_server_metadata()
+    if "revocation_endpoint" not in metadata:
+        return
+    async with AsyncOAuth2Client(
+        provider.client_id,
+        provider.client_secret,
+        revocation_endpoint_auth_method="client_secret_post",
+        timeout=PROVIDER_TIMEOUT_SECONDS,
+    ) as client:
+        response = await client.revoke_token(
+            metadata["revocation_endpoint"], refresh_token, "refresh_token"
+        )
+    response.raise_for_status()

@@ -7,15 +7,12 @@ from secrets import token_urlsafe
 from typing import Any
 from uuid import UUID, uuid4
 
-from authlib.common.errors import AuthlibBaseError
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from httpx2 import HTTPError
-from joserfc.errors import JoseError
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from inkloom.accounts import openid
-from inkloom.accounts.models import Identity, SocialSignIn, User
+from inkloom.accounts.models import AppleAuthorization, Identity, SocialSignIn, User
 from inkloom.accounts.schemas import (
     MAX_NAME_LENGTH,
     MIN_NAME_LENGTH,
@@ -32,7 +29,6 @@ logger = logging.getLogger(__name__)
 
 BROWSER_TIMEOUT = timedelta(minutes=15)
 APP_CODE_LIFETIME = timedelta(minutes=2)
-PROVIDER_ERRORS = (AuthlibBaseError, HTTPError, JoseError, ValueError)
 
 
 def hash_app_code(app_code: str) -> str:
@@ -60,7 +56,7 @@ async def start_sign_in(
     session.add(sign_in)
     try:
         return await openid.create_authorization_url(settings, sign_in)
-    except PROVIDER_ERRORS as error:
+    except openid.PROVIDER_ERRORS as error:
         logger.warning("Discovery failed for provider %s: %r", request.provider, error)
         message = f"We can't reach {request.provider.title()}. Try again, or use your email."
         raise ServiceUnavailableError("provider_unreachable", message) from error
@@ -99,14 +95,20 @@ async def finish_sign_in(
     if callback.code is None:
         return f"{sign_in.app_redirect_url}?error=cancelled"
     try:
-        claims = await openid.fetch_claims(settings, sign_in, callback.code)
-    except PROVIDER_ERRORS as error:
+        claims, refresh_token = await openid.exchange_provider_code(
+            settings, sign_in, callback.code
+        )
+    except openid.PROVIDER_ERRORS as error:
         logger.warning("Code exchange failed for provider %s: %r", sign_in.provider, error)
         return f"{sign_in.app_redirect_url}?error=failed"
     issuer = openid.get_issuer(settings, sign_in.provider)
     name = callback.user.full_name if callback.user else claims.get("name", "")
     app_code = token_urlsafe()
     sign_in.user_id = await get_or_create_user_id(session, issuer, claims, name)
+    if sign_in.provider == "apple" and refresh_token:
+        await session.merge(
+            AppleAuthorization(user_id=sign_in.user_id, refresh_token=refresh_token)
+        )
     sign_in.app_code_hash = hash_app_code(app_code)
     sign_in.expires_at = datetime.now(UTC) + APP_CODE_LIFETIME
     return f"{sign_in.app_redirect_url}?code={app_code}"

@@ -1,9 +1,18 @@
+import logging
 from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from inkloom.accounts.models import PasswordReset, RateLimitWindow, SocialSignIn, User, UserSession
+from inkloom.accounts.models import (
+    AppleAuthorization,
+    PasswordReset,
+    RateLimitWindow,
+    SocialSignIn,
+    User,
+    UserSession,
+)
+from inkloom.accounts.openid import PROVIDER_ERRORS, revoke_apple_token
 from inkloom.accounts.password_reset import (
     CODE_LIFETIME_MINUTES,
     generate_reset_code,
@@ -13,6 +22,8 @@ from inkloom.accounts.rate_limits import IS_WINDOW_OVER
 from inkloom.mail import send_mail
 from inkloom.resources import Resources
 from inkloom.task_queue import enqueue_task, register_task
+
+logger = logging.getLogger(__name__)
 
 IS_RESET_UNSENT = PasswordReset.code_hash.is_(None) & (PasswordReset.expires_at > func.now())
 
@@ -48,6 +59,22 @@ async def requeue_reset_codes(resources: Resources) -> None:
     async with resources.begin_transaction() as session:
         for user_id in await session.scalars(select(PasswordReset.user_id).where(IS_RESET_UNSENT)):
             enqueue_task(session, send_reset_code, str(user_id))
+
+
+@register_task(interval=timedelta(hours=1))
+async def revoke_apple_authorizations(resources: Resources) -> None:
+    """Revoke the tokens of deleted accounts. A failed one stays for the next run."""
+    query = select(AppleAuthorization).join(User).where(User.deleted_at.is_not(None))
+    async with resources.begin_transaction() as session:
+        for authorization in await session.scalars(
+            query.with_for_update(of=AppleAuthorization, skip_locked=True)
+        ):
+            try:
+                await revoke_apple_token(resources.settings, authorization.refresh_token)
+            except PROVIDER_ERRORS as error:
+                logger.warning("Revocation failed for user %s: %r", authorization.user_id, error)
+            else:
+                await session.delete(authorization)
 
 
 @register_task(interval=timedelta(hours=1))
