@@ -1,4 +1,5 @@
 import asyncio
+import time
 from datetime import UTC, datetime, timedelta
 
 import jwt
@@ -108,6 +109,17 @@ async def test_sign_out_keeps_the_session_of_another_phone(guest_client, create_
     await first_phone.post("/auth/signout")
 
     assert (await second_phone.get("/users/me")).status_code == 200
+
+
+async def test_token_that_was_accepted_is_refused_after_it_expires(
+    owner_client, settings, monkeypatch
+):
+    await owner_client.get("/users/me")
+    expiry_timestamp = time.time() + settings.session_lifetime.total_seconds()
+
+    monkeypatch.setattr(time, "time", lambda: expiry_timestamp)
+
+    assert (await owner_client.get("/users/me")).status_code == 401
 
 
 async def test_expired_token_is_refused(owner_client, create_client, settings):

@@ -1,7 +1,8 @@
 """Session tokens. A token is a JWT that names a `UserSession` row; deleting the row revokes it."""
 
+import time
 from datetime import UTC, datetime
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -15,6 +16,7 @@ from inkloom.errors import ForbiddenError, UnauthorizedError
 from inkloom.settings import Settings
 
 JWT_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 # Built once, because every signed-in request runs it.
 SESSION_USER_QUERY = (
     select(User).join(UserSession).where(UserSession.id == bindparam("session_id"), IS_USER_ACTIVE)
@@ -41,12 +43,21 @@ async def create_session(session: AsyncSession, settings: Settings, user: User) 
     return SessionGrant(token=token, user=Account.model_validate(user))
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret_key: SecretStr, token: str) -> tuple[UUID, float]:
+    """Return the session id and the expiry timestamp. A cached result may have expired since."""
     try:
-        claims = jwt.decode(token, load_signing_key(settings.secret_key), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret_key), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise create_session_error() from error
-    return UUID(claims["jti"])
+    return UUID(claims["jti"]), claims["exp"]
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    session_id, expiry_timestamp = verify_token(settings.secret_key, token)
+    if expiry_timestamp <= time.time():
+        raise create_session_error()
+    return session_id
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:

@@ -26,27 +26,30 @@ def get_preview_url(settings: Settings, design: DesignColumns, name: str) -> str
     return path if design.visibility == "public" else sign_url(settings, path)
 
 
-def serialize_summary(settings: Settings, design: DesignColumns, liked: bool) -> DesignSummary:
-    return DesignSummary(
-        id=design.id,
-        owner_id=design.owner_id,
-        owner=design.owner,
-        title=design.title,
-        style_id=design.style_id,
-        color_id=design.color_id,
-        visibility=design.visibility,
-        allow_remix=design.allow_remix,
-        remix_of_id=design.remix_of_id,
-        preview_front_url=get_preview_url(settings, design, "front"),
-        preview_back_url=get_preview_url(settings, design, "back"),
-        cover_side=design.cover_side,
-        thumb_url=get_preview_url(settings, design, f"{design.cover_side}-thumb"),
-        like_count=design.like_count,
-        liked=liked,
-        deleted=design.deleted,
-        created_at=design.created_at,
-        updated_at=design.updated_at,
-    )
+def get_summary_fields(settings: Settings, design: DesignColumns) -> dict[str, Any]:
+    """Return the fields of a `DesignSummary` except `owner` and `liked`."""
+    return {
+        "id": design.id,
+        "ownerId": design.owner_id,
+        "title": design.title,
+        "styleId": design.style_id,
+        "colorId": design.color_id,
+        "visibility": design.visibility,
+        "allowRemix": design.allow_remix,
+        "remixOfId": design.remix_of_id,
+        "previewFrontUrl": get_preview_url(settings, design, "front"),
+        "previewBackUrl": get_preview_url(settings, design, "back"),
+        "coverSide": design.cover_side,
+        "thumbUrl": get_preview_url(settings, design, f"{design.cover_side}-thumb"),
+        "likeCount": design.like_count,
+        "deleted": design.deleted,
+        "createdAt": design.created_at,
+        "updatedAt": design.updated_at,
+    }
+
+
+def serialize_summary(settings: Settings, design: Design, liked: bool) -> DesignSummary:
+    return DesignSummary(**get_summary_fields(settings, design), owner=design.owner, liked=liked)
 
 
 async def load_detail(

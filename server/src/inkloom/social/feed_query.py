@@ -29,7 +29,6 @@ from sqlalchemy import (
     union,
     union_all,
 )
-from sqlalchemy.orm import Bundle
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User
 from inkloom.designs.models import Design
@@ -38,8 +37,9 @@ from inkloom.social.models import Follow, Like
 
 AnySelect = Select[*tuple[Any, ...]]
 
-# Plain columns load faster than mapped objects.
-DESIGN_COLUMNS = [column for column in Design.__table__.columns if column.key != "sides"]
+UNUSED_COLUMN_KEYS = {"idempotency_key", "is_removed", "sides", "was_published"}
+DESIGN_COLUMNS = [column for column in Design.__table__.c if column.key not in UNUSED_COLUMN_KEYS]
+OWNER_COLUMNS = [User.display_name, User.avatar_url]
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 FOLLOWING_COUNT = bindparam("following_count", type_=Integer)
 IS_AFTER_CURSOR = tuple_(Design.published_at, Design.id) < tuple_(
@@ -138,7 +138,7 @@ def select_followed_then_recent(row_count: int) -> FromClause:
 
 @cache
 def build_feed_query(row_count: int, starts_with_followed: bool) -> AnySelect:
-    """Select each design's columns, `owner`, `liked` and `is_followed`.
+    """Select the columns of each design and of its owner, `liked` and `is_followed`.
 
     Execute the statement with a value for each named parameter.
     """
@@ -148,9 +148,8 @@ def build_feed_query(row_count: int, starts_with_followed: bool) -> AnySelect:
         else select_recent(row_count, IS_AFTER_CURSOR).subquery("page")
     )
     is_liked = has_row(Like.user_id == VIEWER_ID, Like.design_id == Design.id)
-    owner = Bundle[Any]("owner", User.id, User.display_name, User.avatar_url)
     return (
-        select(*DESIGN_COLUMNS, owner, is_liked.label("liked"), page.c.is_followed)
+        select(*DESIGN_COLUMNS, *OWNER_COLUMNS, is_liked.label("liked"), page.c.is_followed)
         .join_from(page, Design, Design.id == page.c.id)
         .join(Design.owner)
         .order_by(page.c.is_followed.desc(), page.c.published_at.desc(), page.c.id.desc())
