@@ -1,11 +1,10 @@
 import fc from 'fast-check';
-import { createImageLayer, createTextLayer } from '../src/artwork/layerFactory';
+import { createImageLayer } from '../src/artwork/layerFactory';
 import * as limits from '../src/artwork/limits';
 import { resizeLayer, shrinkLayerToFit } from '../src/artwork/resizeLayer';
-import { loadTextFonts } from '../src/artwork/text/fontFallback';
 import type { Layer } from '../src/artwork/types';
 import type { Catalogue, Rectangle, Side } from '../src/services/api/generatedApi';
-import { loadPackageFont } from '../src/testing/fonts';
+import { createTextLayer } from '../src/testing/textLayers';
 import { createUser, getCatalogue } from './support/api';
 import { expect, test } from './support/fixtures';
 
@@ -66,11 +65,7 @@ async function createRandomSide(
             area,
             placement,
           )
-        : createTextLayer(
-            { ...style, ...placement },
-            await loadTextFonts(style, loadPackageFont),
-            area,
-          );
+        : await createTextLayer({ ...style, ...placement }, area);
     const { x, y } = placement;
     layers.push(shrinkLayerToFit({ ...resizeLayer(layer, factor), x, y }, area));
   }

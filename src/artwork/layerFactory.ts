@@ -4,8 +4,7 @@ import { DARK_INK } from './color';
 import { FULL_CROP } from './crop';
 import { getLayerFrame, getMaxResizeFactor, type Area } from './geometry';
 import { resizeLayer, shrinkLayerToFit } from './resizeLayer';
-import { fitTextLayer, type TextLayerSource } from './text/fitText';
-import type { FontSet } from './text/fontFace';
+import type { TextLayerSource } from './text/fitText';
 import type { DesignDocument } from './types';
 
 /** New layers are centred at chest height, as a fraction of the print area's height. */
@@ -51,14 +50,6 @@ export function createDocument(styleId: string, colorId: string): DesignDocument
 /** Returns the style and position of text that has not been typed yet. */
 export function createBlankText(area: Area): TextLayerSource {
   return { ...createLayerBase(area), ...DEFAULT_TEXT_STYLE, type: 'text', text: '' };
-}
-
-export function createTextLayer(
-  properties: Partial<TextLayer> & Pick<TextLayer, 'text'>,
-  fonts: FontSet,
-  area: Area,
-): TextLayer {
-  return fitTextLayer({ ...createBlankText(area), ...properties }, fonts, area);
 }
 
 export function createImageLayer(

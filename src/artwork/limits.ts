@@ -9,6 +9,7 @@ export const MAX_LAYER_COUNT = 20;
 export const MAX_TEXT_LENGTH = 200;
 /** A colour emoji is one glyph for each of its colours. */
 export const MAX_GLYPH_COUNT = 2000;
+export const MAX_DESIGN_GLYPH_COUNT = 10_000;
 
 export const FONT_SIZE_RANGE: Range = { min: 8, max: 200 };
 export const IMAGE_SCALE_RANGE: Range = { min: 0.1, max: 5 };

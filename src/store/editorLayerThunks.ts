@@ -13,7 +13,7 @@ import type { LayerChanges } from '../artwork/printCheck';
 import { resizeLayer, shrinkLayerToFit } from '../artwork/resizeLayer';
 import type { Layer, SideName } from '../artwork/types';
 import type { Side } from '../services/api/generatedApi';
-import { findLayer, selectOpenDesign } from './editorSelectors';
+import { exceedsDesignGlyphLimit, findLayer, selectOpenDesign } from './editorSelectors';
 import {
   editDocument,
   selectDocument,
@@ -119,10 +119,16 @@ export function reorderLayer(layerId: string, offset: number): AppThunk<void> {
 export function duplicateLayer(layerId: string): AppThunk<void> {
   return (dispatch, getState) => {
     const match = findLayer(getState(), layerId);
-    if (match) {
-      const { layer, area } = match;
+    if (!match) {
+      return;
+    }
+    const { area } = match;
+    const layer = { ...match.layer, id: createLayerId() };
+    if (exceedsDesignGlyphLimit(getState(), layer)) {
+      dispatch(showToast(t('editor.error.designFull'), 'error'));
+    } else {
       const y = layer.y + (layer.y > area.h * 0.75 ? -DUPLICATE_OFFSET : DUPLICATE_OFFSET);
-      dispatch(addLayer(clampLayerPosition({ ...layer, id: createLayerId(), y }, area)));
+      dispatch(addLayer(clampLayerPosition({ ...layer, y }, area)));
     }
   };
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { MAX_DESIGN_GLYPH_COUNT } from '../artwork/limits';
 import { SIDE_NAMES, type DesignDocument, type Layer, type SideName } from '../artwork/types';
 import type { Rectangle, Side, Style, StyleColor } from '../services/api/generatedApi';
 import { selectCatalogueIndex } from './catalogueIndex';
@@ -42,4 +43,15 @@ export function findLayer(
     }
   }
   return null;
+}
+
+/** Returns whether adding `layer`, or replacing the one with its id, gives too many glyphs. */
+export function exceedsDesignGlyphLimit(state: RootState, layer: Layer): boolean {
+  const otherLayers = SIDE_NAMES.flatMap(name => selectDocument(state)?.[name].layers ?? []).filter(
+    ({ id }) => id !== layer.id,
+  );
+  const glyphCount = [layer, ...otherLayers]
+    .filter(candidate => candidate.type === 'text')
+    .reduce((count, { glyphs }) => count + glyphs.length, 0);
+  return glyphCount > MAX_DESIGN_GLYPH_COUNT;
 }

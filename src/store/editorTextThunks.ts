@@ -14,14 +14,14 @@ import type { Rectangle, TextLayer } from '../services/api/generatedApi';
 import { loadFont } from '../services/fontLoader';
 import { selectCatalogueIndex } from './catalogueIndex';
 import { addLayer, deleteLayer, replaceLayer, replaceLayerIfInside } from './editorLayerThunks';
-import { findLayer, selectOpenDesign } from './editorSelectors';
+import { exceedsDesignGlyphLimit, findLayer, selectOpenDesign } from './editorSelectors';
 import { selectDraftId } from './editorSlice';
 import type { AppThunk } from './store';
 import { showToast } from './toastSlice';
 
 /** Why typed text is not on the shirt, or not all of it. */
 export type TextProblem =
-  | { kind: 'tooLong' | 'tooManyGlyphs' | 'fontUnavailable' }
+  | { kind: 'tooLong' | 'tooManyGlyphs' | 'designFull' | 'fontUnavailable' }
   | { kind: 'missingCharacters'; characters: string[] };
 
 /** The latest request for each key. One that waited for a font must not overwrite a later one. */
@@ -74,6 +74,9 @@ export function setLayerText(
     if (layer.glyphs.length > MAX_GLYPH_COUNT) {
       return { kind: 'tooManyGlyphs' };
     }
+    if (exceedsDesignGlyphLimit(getState(), layer)) {
+      return { kind: 'designFull' };
+    }
     if (layer.glyphs.length === 0) {
       dispatch(deleteLayer(layer.id, groupKey));
     } else {
@@ -124,10 +127,12 @@ export function restyleText(
   changes: Partial<TextLayer>,
   groupKey?: string,
 ): AppThunk {
-  return editTextLayer(layerId, changes, (source, fonts, area) => dispatch => {
+  return editTextLayer(layerId, changes, (source, fonts, area) => (dispatch, getState) => {
     const layer = fitTextLayer(source, fonts, area);
     if (layer.glyphs.length === 0 || layer.glyphs.length > MAX_GLYPH_COUNT) {
       dispatch(showToast(t('editor.error.fontLacksText'), 'error'));
+    } else if (exceedsDesignGlyphLimit(getState(), layer)) {
+      dispatch(showToast(t('editor.error.designFull'), 'error'));
     } else {
       dispatch(replaceLayer(layer, groupKey));
     }

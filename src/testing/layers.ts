@@ -1,6 +1,7 @@
-import { createImageLayer, createTextLayer, DEFAULT_TEXT_STYLE } from '../artwork/layerFactory';
+import { createImageLayer, DEFAULT_TEXT_STYLE } from '../artwork/layerFactory';
 import { loadTextFonts } from '../artwork/text/fontFallback';
 import { loadPackageFont } from './fonts';
+import { createTextLayer } from './textLayers';
 
 export const AREA = { x: 400, y: 300, w: 400, h: 500 };
 export const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 200 };
@@ -26,6 +27,6 @@ export function loadFontsFor(text, fontId = DEFAULT_TEXT_STYLE.fontId) {
   return loadTextFonts({ text, fontId }, loadPackageFont);
 }
 
-export async function createText(text, overrides = {}, area = AREA) {
-  return createTextLayer({ text, ...overrides }, await loadFontsFor(text, overrides.fontId), area);
+export function createText(text, overrides = {}, area = AREA) {
+  return createTextLayer({ text, ...overrides }, area);
 }

@@ -1,5 +1,6 @@
 import { isLayerInside } from '../../artwork/geometry';
 import { createBlankText } from '../../artwork/layerFactory';
+import { MAX_DESIGN_GLYPH_COUNT, MAX_GLYPH_COUNT } from '../../artwork/limits';
 import { getEffectiveDpi } from '../../artwork/printCheck';
 import { createEditorStore, KIDS_AREA } from '../../testing/editorStore';
 import { AREA, createBox, createText, PHOTO } from '../../testing/layers';
@@ -246,5 +247,42 @@ describe('changeProduct', () => {
     dispatch(undo());
 
     expect(getEditor().document).toEqual(document);
+  });
+});
+
+describe('a design at the glyph limit', () => {
+  async function createFullStore() {
+    const text = await createText('A');
+    const layers = Array.from({ length: MAX_DESIGN_GLYPH_COUNT / MAX_GLYPH_COUNT }, (_, z) => ({
+      ...text,
+      id: `text-${z}`,
+      z,
+      glyphs: Array(MAX_GLYPH_COUNT).fill(text.glyphs[0]),
+    }));
+    return { layers, ...createEditorStore(layers) };
+  }
+
+  test('refuses more text', async () => {
+    const { dispatch } = await createFullStore();
+
+    expect(await dispatch(setLayerText(createBlankText(AREA), 'B'))).toEqual({
+      kind: 'designFull',
+    });
+  });
+
+  test('refuses a duplicate of a text layer', async () => {
+    const { dispatch, getLayers, layers } = await createFullStore();
+
+    dispatch(duplicateLayer(layers[0].id));
+
+    expect(getLayers()).toHaveLength(layers.length);
+  });
+
+  test('accepts shorter text in an existing layer', async () => {
+    const { dispatch, getLayers, layers } = await createFullStore();
+
+    await dispatch(setLayerText(layers[0], 'B'));
+
+    expect(getLayers()[0].text).toBe('B');
   });
 });

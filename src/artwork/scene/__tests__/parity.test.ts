@@ -1,4 +1,4 @@
-import { loadPackageFont, PACKAGE_FONTS } from '../../../testing/fonts';
+import { PACKAGE_FONTS } from '../../../testing/fonts';
 import {
   PHOTO,
   renderOnServer,
@@ -6,9 +6,9 @@ import {
   TRANSPARENT_CORNER_PHOTO,
 } from '../../../testing/parity';
 import { getInkBounds, getMeanDifference, getPixel } from '../../../testing/pixels';
+import { createTextLayer } from '../../../testing/textLayers';
 import { clampLayerPosition } from '../../geometry';
-import { createImageLayer, createTextLayer } from '../../layerFactory';
-import { loadTextFonts } from '../../text/fontFallback';
+import { createImageLayer } from '../../layerFactory';
 
 const PRINT_TOLERANCE = 8;
 const BOUNDS_TOLERANCE_MM = 0.5;
@@ -18,9 +18,9 @@ const CENTER = { x: AREA.w / 2, y: AREA.h / 2 };
 const SQUARE_CROP = { x: 0.1, y: 0.1, w: 0.45, h: 0.8 };
 const CUTOUT = { colorHex: '#4DB3CC', tolerance: 0.4 };
 
-async function createText(properties) {
+function createText(properties) {
   const source = { text: 'Hello', fontId: 'anton', fontSize: 90, ...CENTER, ...properties };
-  return createTextLayer(source, await loadTextFonts(source, loadPackageFont), AREA);
+  return createTextLayer(source, AREA);
 }
 
 const createImage = properties =>

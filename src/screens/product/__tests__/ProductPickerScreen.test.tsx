@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { createDocument, createTextLayer } from '../../../artwork/layerFactory';
-import { loadTextFonts } from '../../../artwork/text/fontFallback';
+import { createDocument } from '../../../artwork/layerFactory';
 import { Button } from '../../../components/Button';
 import { setCatalogue } from '../../../store/catalogueSlice';
 import { openDocument, selectCanUndo, selectDocument, undo } from '../../../store/editorSlice';
 import { createStore } from '../../../store/store';
 import { createCatalogue } from '../../../testing/catalogueFixtures';
 import { createFakeServices } from '../../../testing/fakeServices';
-import { loadPackageFont } from '../../../testing/fonts';
 import { renderScreen } from '../../../testing/renderScreen';
+import { createTextLayer } from '../../../testing/textLayers';
 import { ProductPickerScreen } from '../ProductPickerScreen';
 
 const Stack = createNativeStackNavigator();
@@ -65,9 +64,8 @@ function listStyleNames() {
 
 async function openPicker({ styleId = 'Tee', colorName = 'White', inactiveStyleId = null } = {}) {
   const text = { text: 'Hello', fontId: 'anton', fontSize: 60 };
-  const fonts = await loadTextFonts(text, loadPackageFont);
   const document = createDocument(styleId, `${styleId}-${colorName}`);
-  document.front.layers = [createTextLayer(text, fonts, { w: 400, h: 400 })];
+  document.front.layers = [await createTextLayer(text, { w: 400, h: 400 })];
   const services = createFakeServices();
   const store = createStore(services);
   store.dispatch(setCatalogue({ content: createPickerCatalogue(inactiveStyleId), etag: '1' }));
