@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="/preview/preview.css" />
   </head>
   <body>
-    <main id="root"></main>
+    <main id="root"><p class="startup-message">Starting Inkloom…</p></main>
     <script type="module" src="/preview/main.tsx"></script>
   </body>
 </html>

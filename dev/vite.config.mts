@@ -1,8 +1,8 @@
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { defineConfig, type Plugin } from 'vite';
+import { createWorkletPlugin } from './workletPlugin.mts';
 
 // Libraries publish their browser implementations as `.web.*` files. The app has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -13,33 +13,6 @@ const address = {
   port: Number(process.env.PREVIEW_PORT ?? 5173),
   strictPort: true,
 };
-
-/** Runs the worklets Babel plugin, which records the closures that Reanimated subscribes to. */
-function createWorkletPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    enforce: 'pre',
-    transform: {
-      filter: {
-        id: [/^(?!.*node_modules).*\.tsx?$/, /react-native-keyboard-controller\/.*\.js$/],
-        code: /worklet|useAnimated|useDerivedValue|Gesture/,
-      },
-      async handler(code, filename) {
-        const result = await transformAsync(code, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: { plugins: ['jsx', 'typescript'] },
-          plugins: [
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
-          ],
-        });
-        return { code: result?.code ?? code, map: result?.map };
-      },
-    },
-  };
-}
 
 /** Rolldown evaluates `require('x.png')` to `{ default: url }`, but `<Image>` expects the URL. */
 function createImageRequirePlugin(): Plugin {
@@ -55,13 +28,15 @@ function createImageRequirePlugin(): Plugin {
   };
 }
 
-/** Holds requests until the API answers, so that an early visit does not get the retry screen. */
+/** Answers `/api-ready` once the API listens, so that an early visit gets no retry screen. */
 function createApiWaitPlugin(): Plugin {
   return {
     name: 'wait-for-api',
     configureServer(server) {
       const apiStarted = once(fork(`${import.meta.dirname}/waitForApi.mjs`), 'exit');
-      server.middlewares.use((_request, _response, next) => void apiStarted.then(() => next()));
+      server.middlewares.use('/api-ready', (_request, response) => {
+        void apiStarted.then(() => response.end());
+      });
     },
   };
 }

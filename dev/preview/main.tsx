@@ -7,6 +7,7 @@ import { enableMouseScrolling } from './mouseScrolling';
 async function startPreview(): Promise<void> {
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
   const { Preview } = await import('./Preview');
+  await fetch('/api-ready');
   createRoot(document.getElementById('root')!).render(<Preview />);
 }
 

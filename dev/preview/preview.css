@@ -32,6 +32,12 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+.startup-message {
+  margin: auto;
+  color: #fff;
+  font: 16px Inter-Regular;
+}
+
 /* Phones position glyphs without hinting. */
 * {
   text-rendering: geometricPrecision;
