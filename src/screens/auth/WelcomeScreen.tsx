@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { Trans, useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import welcomeShirts from '../../assets/images/welcome-shirts.webp';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -15,9 +16,13 @@ import { PROVIDER_ICONS } from './ProviderIcons';
 import { useLeaveAuth } from './useLeaveAuth';
 import { useSocialSignIn } from './useSocialSignIn';
 
+/** In points. A shorter screen needs less spacing to show everything without scrolling. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
   const { data: appConfig } = accountApi.endpoints.getAppConfig.useQuery();
   const { leaveAsGuest } = useLeaveAuth();
   const { signInWith, pendingProvider } = useSocialSignIn();
@@ -38,7 +43,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   return (
     <Screen>
-      <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[styles.content, isCompact && styles.compact, { paddingBottom }]}
+      >
         <Logo height={38} />
         <View aria-hidden style={styles.hero}>
           <Image source={welcomeShirts} resizeMode="contain" style={styles.heroImage} />
@@ -51,7 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {t(`${textKey}.message`)}
           </Text>
         </View>
-        <View style={[styles.section, styles.actions]}>
+        <View style={[styles.section, styles.actions, isCompact && styles.compact]}>
           {appConfig?.signInProviders.map(provider => (
             <Button
               key={provider}
@@ -77,7 +85,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             testID="auth-button-guest"
             onPress={leaveAsGuest}
           />
-          <Text variant="caption" color={colors.hint} align="center">
+          <Text variant="caption" color={colors.hint} align="center" style={styles.agreement}>
             <Trans
               i18nKey="auth.welcome.agreement"
               components={{ terms: renderLegalLink('terms'), privacy: renderLegalLink('privacy') }}
@@ -96,5 +104,7 @@ const styles = StyleSheet.create({
   heroImage: { position: 'absolute', left: '-20%', width: '140%', height: '100%' },
   section: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xl },
   actions: { gap: spacing.md, paddingTop: spacing.md },
+  compact: { gap: spacing.sm, paddingTop: spacing.xs },
+  agreement: { marginHorizontal: -spacing.lg },
   link: { textDecorationLine: 'underline' },
 });
