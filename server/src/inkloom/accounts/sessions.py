@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from inkloom.accounts.models import IS_USER_ACTIVE, User, UserSession
 from inkloom.accounts.schemas import Account, SessionGrant
@@ -60,9 +60,17 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
     return session_id
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
+async def load_user_row(
+    executor: AsyncSession | AsyncConnection, settings: Settings, token: str
+) -> Row[User]:
+    """From a session the row holds a `User`; from a connection, that user's columns."""
     session_id = decode_session_id(settings, token)
-    user = await session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
-    if user is None:
+    row = (await executor.execute(SESSION_USER_QUERY, {"session_id": session_id})).first()
+    if row is None:
         raise create_session_error()
+    return row
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    [user] = await load_user_row(session, settings, token)
     return user

@@ -5,9 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from inkloom.accounts.models import User
+from inkloom.accounts.sessions import load_user_row
 from inkloom.designs.schemas import DesignPage
 from inkloom.designs.serializers import get_summary_fields
 from inkloom.pagination import TimeCursor, decode_cursor, split_page
@@ -28,13 +28,16 @@ def serialize_row(settings: Settings, row: Row[*tuple[Any, ...]]) -> dict[str, A
 
 
 async def load_feed_page(
-    session: AsyncSession, settings: Settings, viewer: User | None, cursor: str | None, limit: int
+    connection: AsyncConnection,
+    settings: Settings,
+    token: str | None,
+    cursor: str | None,
+    limit: int,
 ) -> DesignPage:
+    viewer = None if token is None else await load_user_row(connection, settings, token)
     position = decode_cursor(cursor, FeedCursor) if cursor else FEED_START
     following_count = viewer.following_count if viewer else 0
     starts_with_followed = position.is_followed if cursor else following_count > 0
-    # The connection returns plain rows, which load faster than the session's.
-    connection = await session.connection()
     result = await connection.execute(
         build_feed_query(limit + 1, starts_with_followed),
         {

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from inkloom.accounts.dependencies import CurrentUser, OptionalUser, ViewerId
+from inkloom.accounts.dependencies import BearerCredentials, CurrentUser, ViewerId
 from inkloom.dependencies import AppResources, DatabaseSession
 from inkloom.designs.queries import is_user_visible
 from inkloom.designs.schemas import DesignPage
@@ -20,8 +20,7 @@ router.include_router(share_page.router)
 
 @router.get("/feed")
 async def get_feed(
-    viewer: OptionalUser,
-    session: DatabaseSession,
+    credentials: BearerCredentials,
     resources: AppResources,
     cursor: CursorParameter = None,
     limit: LimitParameter = DEFAULT_PAGE_SIZE,
@@ -30,7 +29,10 @@ async def get_feed(
 
     An unfollow between two pages moves designs to the second part, so clients skip repeated ids.
     """
-    return await load_feed_page(session, resources.settings, viewer, cursor, limit)
+    token = credentials.credentials if credentials else None
+    # This route only reads, and is the busiest, so it avoids the cost of an ORM session.
+    async with resources.engine.connect() as connection:
+        return await load_feed_page(connection, resources.settings, token, cursor, limit)
 
 
 @router.post("/designs/{design_id}/like")
