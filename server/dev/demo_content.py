@@ -89,11 +89,15 @@ async def import_designs(
     return design_ids
 
 
-async def import_content(resources: Resources, content: DemoContent) -> None:
+async def is_demo_content_imported(resources: Resources) -> bool:
     # Follows are committed last, so they mark a complete import and later edits are kept.
     async with resources.begin_transaction() as session:
-        if await session.scalar(select(exists().select_from(Follow))):
-            return
+        return bool(await session.scalar(select(exists().select_from(Follow))))
+
+
+async def import_content(resources: Resources, content: DemoContent) -> None:
+    if await is_demo_content_imported(resources):
+        return
 
     users = content.users
     imports = (import_user(resources, key, demo, content.password) for key, demo in users.items())
