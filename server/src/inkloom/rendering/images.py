@@ -38,8 +38,8 @@ def get_min_width(layer: ImageLayerInput, source: ImageSource, resolution: float
     return resolution * frame_width / layer.crop.w
 
 
-def decode_jpeg(content: bytes, min_width: float) -> skia.Image:
-    """Decode at a reduced size of at least `min_width`. Skia's own decoder takes twice as long."""
+def decode_jpeg(content: bytes, min_width: float) -> skia.Bitmap:
+    """Decode at a reduced size of at least `min_width`. Skia's own decoder is slower."""
     height, width, *_ = simplejpeg.decode_jpeg_header(content, strict=False)
     scale = min((scale for scale in JPEG_SCALES if scale * width >= min_width), default=1)
     width, height = math.ceil(scale * width), math.ceil(scale * height)
@@ -50,15 +50,26 @@ def decode_jpeg(content: bytes, min_width: float) -> skia.Image:
     simplejpeg.decode_jpeg(
         content, "RGBA", min_width=width, min_height=height, buffer=bitmap, strict=False
     )
-    bitmap.setImmutable()
-    return skia.Image.MakeFromBitmap(bitmap)
+    return bitmap
+
+
+def decode_with_skia(content: bytes) -> skia.Bitmap:
+    """`Image.MakeFromEncoded` gives BGRA, which Skia rounds differently from the app's RGBA."""
+    codec = skia.Codec.MakeFromData(skia.Data.MakeWithoutCopy(content))
+    info = codec.getInfo()
+    bitmap = skia.Bitmap()
+    bitmap.allocPixels(info if info.isOpaque() else info.makeAlphaType(skia.kPremul_AlphaType))
+    if (result := codec.getPixels(bitmap.pixmap())) != skia.Codec.kSuccess:
+        raise ValueError(f"cannot decode an image of {len(content)} bytes: {result.name}")
+    return bitmap
 
 
 def decode_image(content: bytes, min_width: float = math.inf) -> skia.Image:
     """Decode `content` at its full size, or at a smaller one that is at least `min_width` wide."""
-    if simplejpeg.is_jpeg(content):
-        return decode_jpeg(content, min_width)
-    return skia.Image.MakeFromEncoded(skia.Data.MakeWithoutCopy(content)).makeRasterImage()
+    is_jpeg = simplejpeg.is_jpeg(content)
+    bitmap = decode_jpeg(content, min_width) if is_jpeg else decode_with_skia(content)
+    bitmap.setImmutable()
+    return skia.Image.MakeFromBitmap(bitmap)
 
 
 def reduce_image(image: skia.Image, min_width: float) -> skia.Image:
