@@ -119,5 +119,5 @@ test('scrolling through 500 designs mounts a bounded number of cards', async ({ 
     expect(await getVisibleText(page, 'Design 500').isVisible()).toBe(true);
   }).toPass({ intervals: [100] });
 
-  expect(await page.getByTestId('feed-card-design').count()).toBeLessThan(30);
+  await expect.poll(() => page.getByTestId('feed-card-design').count()).toBeLessThan(30);
 });

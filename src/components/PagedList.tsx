@@ -34,6 +34,8 @@ export interface PagedListProps<Item> extends Pick<
 
 /** Keeping the first visible item in position would hide new items above it. */
 const CONTENT_POSITION_OPTIONS = { disabled: true };
+/** By default, every extra item that a fast fling mounts stays mounted. */
+const MAX_RECYCLED_ITEM_COUNT = 8;
 
 /** An endless list with pull to refresh and its loading, empty and error states. */
 export function PagedList<Item extends { id: string }>({
@@ -86,6 +88,7 @@ export function PagedList<Item extends { id: string }>({
       onRefresh={refreshList}
       onEndReached={() => setPageCountAtEnd(pageCount)}
       onEndReachedThreshold={1.5}
+      maxItemsInRecyclePool={MAX_RECYCLED_ITEM_COUNT}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
